@@ -1,0 +1,4 @@
+import {createWasmCodec} from '../../../dev/standIns/wasmCodec';
+import {describeCodecContract} from '../../support/codecContract';
+
+describeCodecContract(createWasmCodec);

@@ -1,0 +1,108 @@
+const PACKET_SAMPLES = 960;
+
+/** A 150 Hz harmonic tone with a syllable-rate envelope, which Opus treats as speech. */
+function createVoicedPcm(packetIndex, sampleCount = PACKET_SAMPLES) {
+  return Float32Array.from({length: sampleCount}, (_, index) => {
+    const timeS = (packetIndex * sampleCount + index) / 48000;
+    const phase = 2 * Math.PI * 150 * timeS;
+    const envelope = 0.15 + 0.1 * Math.sin(2 * Math.PI * 4 * timeS);
+    return envelope * (Math.sin(phase) + 0.5 * Math.sin(3 * phase));
+  });
+}
+
+const getRms = pcm =>
+  Math.sqrt(pcm.reduce((sum, sample) => sum + sample ** 2, 0) / pcm.length);
+
+/** The behaviour that the native codec and its WebAssembly stand-in share. */
+export function describeCodecContract(createCodec) {
+  let encoder;
+  let decoder;
+  let output;
+
+  beforeEach(async () => {
+    const codec = await createCodec();
+    encoder = codec.createEncoder();
+    decoder = codec.createDecoder();
+    output = new Float32Array(5760);
+  });
+
+  afterEach(() => {
+    encoder.close();
+    decoder.close();
+  });
+
+  const encodePackets = packetCount =>
+    Array.from({length: packetCount}, (_, index) =>
+      encoder.encode(createVoicedPcm(index)),
+    );
+
+  const decodePackets = packets =>
+    packets.forEach(packet => decoder.decode(packet, output));
+
+  test.each([960, 1920])('round-trips a packet of %d samples', sampleCount => {
+    const packet = encoder.encode(createVoicedPcm(0, sampleCount));
+
+    expect(decoder.decode(packet, output)).toBe(sampleCount);
+  });
+
+  test('preserves the level of the input', () => {
+    decodePackets(encodePackets(16));
+
+    const ratio =
+      getRms(output.subarray(0, PACKET_SAMPLES)) / getRms(createVoicedPcm(15));
+    expect(ratio).toBeGreaterThan(0.75);
+    expect(ratio).toBeLessThan(1.25);
+  });
+
+  test('stays within the configured bitrate', () => {
+    encoder.configure({bitrate: 16000, expectedLossPercent: 0});
+
+    const oneSecond = encodePackets(50);
+
+    const byteCount = oneSecond.reduce((sum, {length}) => sum + length, 0);
+    expect(byteCount * 8).toBeLessThan(16000 * 1.1);
+  });
+
+  test('recovers a lost packet from the redundancy in the next one', () => {
+    encoder.configure({bitrate: 32000, expectedLossPercent: 20});
+    const packets = encodePackets(17);
+
+    // A decoder without history conceals with silence, so any signal is redundancy.
+    const sampleCount = decoder.decodeFec(packets[16], output, PACKET_SAMPLES);
+
+    expect(sampleCount).toBe(PACKET_SAMPLES);
+    expect(getRms(output.subarray(0, PACKET_SAMPLES))).toBeGreaterThan(0.005);
+  });
+
+  test('conceals a lost packet with a continuation of the signal', () => {
+    decodePackets(encodePackets(16));
+    output.fill(0);
+
+    expect(decoder.conceal(output, 480)).toBe(480);
+    expect(getRms(output.subarray(0, 480))).toBeGreaterThan(0.02);
+  });
+
+  test('conceals with silence after reset', () => {
+    decodePackets(encodePackets(16));
+
+    decoder.reset();
+    decoder.conceal(output, 480);
+
+    expect(getRms(output.subarray(0, 480))).toBeLessThan(0.001);
+  });
+
+  test.each([
+    ['a corrupt', Uint8Array.of(0xff, 0xff, 0xff)],
+    ['an empty', new Uint8Array(0)],
+  ])('returns 0 for %s packet', (_, packet) => {
+    expect(decoder.decode(packet, output)).toBe(0);
+  });
+
+  test('decodes a packet that is a view into a larger buffer', () => {
+    const [packet] = encodePackets(1);
+    const datagram = new Uint8Array(packet.length + 8).fill(0xff);
+    datagram.set(packet, 4);
+
+    expect(decoder.decode(datagram.subarray(4, -4), output)).toBe(960);
+  });
+}
