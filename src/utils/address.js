@@ -1,0 +1,59 @@
+import ipaddr from 'ipaddr.js';
+import CodedError from './CodedError';
+
+export const DEFAULT_PORT = 64738;
+
+const MAX_PORT = 65535;
+const MAX_HOST_LENGTH = 253;
+const HOST_NAME_PATTERN = /^[\w-]+(\.[\w-]+)*\.?$/;
+const BRACKETED_ADDRESS_PATTERN = /^\[(.*)\](?::(.*))?$/;
+
+/** Returns `text` as a port number, or throws `invalidPort`. */
+export function parsePort(text) {
+  const port = Number(text);
+  if (!/^\d+$/.test(text) || port < 1 || port > MAX_PORT) {
+    throw new CodedError('invalidPort', `port is outside 1..${MAX_PORT}`);
+  }
+  return port;
+}
+
+function parseHost(text) {
+  if (text === '') {
+    throw new CodedError('missingHost', 'host is empty');
+  }
+  if (text.length <= MAX_HOST_LENGTH && HOST_NAME_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
+  if (ipaddr.IPv6.isValid(text) && !text.includes('%')) {
+    return ipaddr.IPv6.parse(text).toString();
+  }
+  throw new CodedError(
+    'invalidHost',
+    'host is neither an ASCII host name nor an IP address',
+  );
+}
+
+function splitAddress(text) {
+  const bracketed = BRACKETED_ADDRESS_PATTERN.exec(text);
+  if (bracketed) {
+    return bracketed.slice(1);
+  }
+  const parts = text.split(':');
+  // More than one colon is an IPv6 address without brackets, which has no port.
+  return parts.length > 2 ? [text] : parts;
+}
+
+/** Parses `host`, `host:port`, `[v6]:port` or a bare IPv6 address into `{host, port}`; `port` is null when absent. */
+export function parseAddress(text) {
+  const [hostText, portText] = splitAddress(text.trim());
+  return {
+    host: parseHost(hostText.trim()),
+    port: portText ? parsePort(portText.trim()) : null,
+  };
+}
+
+/** Returns `host:port`, with brackets around an IPv6 host and without the default Mumble port. */
+export function formatAddress({host, port}) {
+  const hostText = host.includes(':') ? `[${host}]` : host;
+  return port === DEFAULT_PORT ? hostText : `${hostText}:${port}`;
+}
