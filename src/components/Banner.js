@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../context/ThemeContext';
+import {radii, sizes, spacing, tones} from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import Touchable from './Touchable';
+
+/** A notice that stays until its cause ends. `action` is `{label, onPress}`. */
+const Banner = ({
+  tone = 'warning',
+  icon = 'alert',
+  title,
+  message,
+  action,
+  onDismiss,
+}) => {
+  const {t} = useTranslation();
+  const {colors, isLargeText} = useTheme();
+  const {foreground, background} = tones[tone];
+  const actionButton = action && (
+    <Touchable onPress={action.onPress} style={styles.action}>
+      <AppText variant="secondaryStrong" color={foreground} style={styles.link}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+  return (
+    <View
+      role="alert"
+      style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <Icon name={icon} color={foreground} />
+      <View style={styles.text}>
+        {title && (
+          <AppText variant="secondaryStrong" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        {message && <AppText variant="secondary">{message}</AppText>}
+        {isLargeText && actionButton}
+      </View>
+      {!isLargeText && actionButton}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+  },
+  text: {flex: 1, paddingVertical: spacing.md},
+  action: {
+    minWidth: sizes.control,
+    minHeight: sizes.control,
+    justifyContent: 'center',
+  },
+  link: {textDecorationLine: 'underline'},
+  dismiss: {marginHorizontal: -spacing.md},
+});
+
+export default Banner;

@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../context/ThemeContext';
+import {radii, spacing} from '../theme';
+import AppText from './AppText';
+
+/** Shows a hexadecimal digest in groups of four, eight groups to a line. */
+const Fingerprint = ({value, color = 'text'}) => {
+  const {colors} = useTheme();
+  const lines = value
+    .toUpperCase()
+    .match(/.{1,32}/g)
+    .map(line => line.match(/.{1,4}/g).join(' '));
+  return (
+    <View style={[styles.box, {backgroundColor: colors.raised}]}>
+      <AppText variant="secondary" color={color} selectable style={styles.text}>
+        {lines.join('\n')}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {padding: spacing.md, borderRadius: radii.button},
+  text: {fontVariant: ['tabular-nums']},
+});
+
+export default Fingerprint;

@@ -1,0 +1,39 @@
+import {createContext, useContext, useMemo} from 'react';
+import {useColorScheme, useWindowDimensions} from 'react-native';
+import {useStore} from 'zustand';
+import {darkColors, lightColors, MAX_FONT_SCALE} from '../theme';
+import {useApplication} from './ApplicationContext';
+
+const LARGE_TEXT_SCALE = 1.3;
+const WIDE_WINDOW_WIDTH = 600;
+const SHORT_WINDOW_HEIGHT = 480;
+
+const ThemeContext = createContext(null);
+
+export const ThemeProvider = ({children}) => {
+  const {appSettings} = useApplication().client.storage;
+  const preference = useStore(appSettings.store, state => state.theme);
+  const systemScheme = useColorScheme();
+  const {width, height, fontScale} = useWindowDimensions();
+
+  const isDark =
+    (preference === 'system' ? systemScheme : preference) !== 'light';
+  const isWide = width >= WIDE_WINDOW_WIDTH;
+  const isShort = isWide && height < SHORT_WINDOW_HEIGHT;
+
+  const theme = useMemo(
+    () => ({
+      colors: isDark ? darkColors : lightColors,
+      isDark,
+      isWide,
+      isShort,
+      fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+      isLargeText: fontScale > LARGE_TEXT_SCALE,
+    }),
+    [isDark, isWide, isShort, fontScale],
+  );
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+};
+
+export const useTheme = () => useContext(ThemeContext);

@@ -1,0 +1,3 @@
+export default function getServerName(server) {
+  return server.label || server.host;
+}
