@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import CodedError from '../utils/CodedError';
-import {createTaskQueue} from './createTaskQueue';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {identitySchema} from './recordSchemas';
 import {decodeDocument, encodeDocument, validateRecord} from './storedFormat';
 

@@ -5,7 +5,7 @@ import {createProxies} from './createProxies';
 import {createServers} from './createServers';
 import {createSettings} from './createSettings';
 import {createTable} from './createTable';
-import {createTaskQueue} from './createTaskQueue';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {createUserPrefs} from './createUserPrefs';
 import {
   appSettingsSchema,
