@@ -1,38 +1,38 @@
-import ipaddr from 'ipaddr.js';
 import protobuf from 'protobufjs/minimal';
 import {z} from 'zod';
+import {DEFAULT_PORT, parseAddress} from './address';
 
-export const DEFAULT_SERVER_PORT = 64738;
 export const MAX_SERVER_COUNT = 100;
 export const MAX_LABEL_LENGTH = 64;
 /** The `proxyId` of a server that uses whichever proxy applies to all. */
 export const GLOBAL_PROXY_ID = 'global';
 export const PROXY_TYPES = ['socks5', 'http'];
 
-const MAX_HOST_LENGTH = 253;
 const MAX_USERNAME_LENGTH = 64;
 const MAX_PASSWORD_LENGTH = 255;
 // SOCKS5 prefixes each credential with a one-byte length (RFC 1929).
 const MAX_PROXY_CREDENTIAL_BYTES = 255;
-const HOST_NAME_PATTERN = /^[a-z0-9_-]{1,63}(\.[a-z0-9_-]{1,63})*\.?$/;
 
-function isValidHost(host) {
-  if (host.length > MAX_HOST_LENGTH) {
-    return false;
+function parseHostField(text, context) {
+  let message = 'validation.hostHasPort';
+  try {
+    const {host, port} = parseAddress(text);
+    if (port === null) {
+      return host;
+    }
+  } catch ({code}) {
+    message =
+      code === 'missingHost'
+        ? 'validation.hostRequired'
+        : 'validation.hostInvalid';
   }
-  if (/^[\d.]+$/.test(host)) {
-    return ipaddr.IPv4.isValidFourPartDecimal(host);
-  }
-  return HOST_NAME_PATTERN.test(host) || ipaddr.IPv6.isValid(host);
+  context.addIssue({code: 'custom', message});
+  return z.NEVER;
 }
 
 const hostSchema = z
   .string('validation.hostRequired')
-  .trim()
-  .toLowerCase()
-  .overwrite(host => host.replace(/^\[(.*)\]$/, '$1'))
-  .min(1, {error: 'validation.hostRequired', abort: true})
-  .refine(isValidHost, 'validation.hostInvalid');
+  .transform(parseHostField);
 
 const portSchema = z.preprocess(
   port =>
@@ -55,7 +55,7 @@ const fitsProxyCredential = text =>
 export const serverFields = {
   label: labelSchema,
   host: hostSchema,
-  port: portSchema.default(DEFAULT_SERVER_PORT),
+  port: portSchema.default(DEFAULT_PORT),
   username: z
     .string('validation.username')
     .trim()

@@ -1,0 +1,120 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import Pill from '../../components/Pill';
+import SwipeRow from '../../components/SwipeRow';
+import Touchable from '../../components/Touchable';
+import {useApplication} from '../../context/ApplicationContext';
+import {useSheet} from '../../context/SheetContext';
+import useAction from '../../hooks/useAction';
+import {useServers} from '../../hooks/useServers';
+import {usesProxy} from '../../storage/createProxies';
+import {sizes, spacing} from '../../theme';
+import DeleteProxySheet from './DeleteProxySheet';
+import ProxyActionsSheet from './ProxyActionsSheet';
+import {PROXY_ICON, formatProxySummary} from './proxyText';
+import useConfirmDirect from './useConfirmDirect';
+
+const ProxyCard = ({proxy}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {proxies} = useApplication().client.storage;
+  const {showSheet} = useSheet();
+  const runAction = useAction();
+  const confirmDirect = useConfirmDirect();
+  const servers = useServers().filter(server => usesProxy(server, proxy));
+  const {id: proxyId, label, isGlobal, voiceViaProxy} = proxy;
+  const summary = formatProxySummary(proxy, t);
+
+  const editAction = {
+    icon: 'pencil',
+    label: t('common.edit'),
+    onPress: () => navigation.navigate('ProxyForm', {proxyId}),
+  };
+  const shareAction = {
+    icon: 'qrcode',
+    label: t('common.share'),
+    onPress: () => navigation.navigate('Share', {proxyId}),
+  };
+  const globalAction = {
+    icon: isGlobal ? 'earth-off' : 'earth',
+    label: t(isGlobal ? 'proxies.stopGlobal.action' : 'proxies.applyToAll'),
+    onPress: async () => {
+      if (!isGlobal || (await confirmDirect())) {
+        await runAction(() => proxies.update(proxyId, {isGlobal: !isGlobal}));
+      }
+    },
+  };
+  const deleteAction = {
+    icon: 'delete',
+    label: t('common.delete'),
+    color: 'danger',
+    onPress: () =>
+      showSheet(<DeleteProxySheet proxy={proxy} servers={servers} />),
+  };
+  const showActions = () =>
+    showSheet(
+      <ProxyActionsSheet
+        title={label}
+        summary={summary}
+        actions={[editAction, shareAction, globalAction, deleteAction]}
+      />,
+    );
+
+  return (
+    <SwipeRow actions={[editAction, deleteAction]}>
+      <Touchable onPress={editAction.onPress}>
+        <Card outline={isGlobal ? 'accent' : undefined}>
+          <View style={styles.names}>
+            <AppText variant="cardTitle" numberOfLines={2}>
+              {label}
+            </AppText>
+            <AppText
+              variant="secondary"
+              color="secondaryText"
+              numberOfLines={3}>
+              {summary}
+            </AppText>
+          </View>
+          <View style={styles.pills}>
+            {isGlobal ? (
+              <Pill
+                icon="earth"
+                tone="accent"
+                label={t('proxies.allServers')}
+              />
+            ) : (
+              <Pill
+                icon="server"
+                label={t('proxies.serverCount', {count: servers.length})}
+              />
+            )}
+            <Pill
+              icon={voiceViaProxy ? PROXY_ICON : 'lightning-bolt'}
+              label={t(
+                voiceViaProxy ? 'proxies.voiceProxied' : 'proxies.voiceDirect',
+              )}
+            />
+          </View>
+        </Card>
+      </Touchable>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.more', {name: label})}
+        onPress={showActions}
+        style={styles.more}
+      />
+    </SwipeRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  names: {marginRight: sizes.control - spacing.sm},
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  more: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+});
+
+export default ProxyCard;
