@@ -109,7 +109,7 @@ export async function createWasmCodec() {
       signal: libopus.Signal.Voice,
       complexity: 8,
       fec: true,
-      vbrConstraint: true,
+      vbr: false,
     }),
   );
   const decoderPool = await createPool(DECODER_POOL_SIZE, () =>
