@@ -1,19 +1,12 @@
 import EventEmitter from 'eventemitter3';
 
-const FORWARDED_EVENTS = [
-  'channels',
-  'users',
-  'speaking',
-  'voice',
-  'ping',
-  'config',
-  'reject',
-];
+const ROSTER_EVENTS = ['channels', 'users'];
+const FORWARDED_EVENTS = ['speaking', 'voice', 'ping', 'config', 'reject'];
 
 /**
  * One connection attempt: it loads the options, charges the attempt budget and
- * runs one transport. Emits the transport's events, with `state` split into
- * `login` and `error`, and nothing after `close()`.
+ * runs one transport. Emits `login` (with the first channels and users),
+ * `roster` (later ones), `error` and FORWARDED_EVENTS, and nothing after `close()`.
  */
 export default class Link extends EventEmitter {
   constructor({createTransport, budget}) {
@@ -22,6 +15,7 @@ export default class Link extends EventEmitter {
     this.budget = budget;
     this.transport = null;
     this.settleAttempt = null;
+    this.loginRoster = {};
     this.isClosed = false;
   }
 
@@ -42,8 +36,13 @@ export default class Link extends EventEmitter {
     for (const name of FORWARDED_EVENTS) {
       this.transport.on(name, payload => this.emit(name, payload));
     }
-    this.transport.on('state', ({state, error, ...login}) => {
+    for (const name of ROSTER_EVENTS) {
+      this.transport.on(name, entries => this.handleRoster({[name]: entries}));
+    }
+    this.transport.on('state', ({state, error, ownSession, welcomeText}) => {
       if (state === 'connected') {
+        const login = {...this.loginRoster, ownSession, welcomeText};
+        this.loginRoster = null;
         this.settleAttempt(true);
         this.emit('login', login);
       } else if (state === 'closed' && error) {
@@ -52,6 +51,15 @@ export default class Link extends EventEmitter {
       }
     });
     this.transport.connect(options);
+  }
+
+  /** The first roster is held back, because only the login tells which user is ours. */
+  handleRoster(changes) {
+    if (this.loginRoster) {
+      Object.assign(this.loginRoster, changes);
+    } else {
+      this.emit('roster', changes);
+    }
   }
 
   close() {

@@ -8,7 +8,12 @@ import {
 } from './createAttemptBudget';
 import Link from './Link';
 import {RETRY_INTERVAL_MS, isRetryable} from './retryPolicy';
-import {DISCONNECTED_FIELDS, createSnapshot, getChangeNotice} from './snapshot';
+import {
+  DISCONNECTED_FIELDS,
+  canBeHeard,
+  createSnapshot,
+  getNextSnapshot,
+} from './snapshot';
 
 /**
  * The connection state machine of one saved server:
@@ -28,6 +33,7 @@ export default class Session extends EventEmitter {
     this.link = null;
     this.cancelRetry = null;
     this.hasLoggedIn = false;
+    this.isSilenced = false;
     this.routeKey = null;
     this.channelKeeper = new ChannelKeeper({
       savedPath: this.getServer().lastChannelPath,
@@ -135,18 +141,17 @@ export default class Session extends EventEmitter {
     this.link = link;
     link.on('login', login => this.handleLogin(login));
     link.on('error', error => this.handleLinkError(error));
-    link.on('channels', channels => this.handleRoster({channels}));
-    link.on('users', users => this.handleRoster({users}));
+    link.on('roster', changes => this.handleRoster(changes));
     link.on('ping', ({pingMs, transport, lossPercent}) =>
       this.update({pingMs, transport, lossPercent}),
     );
-    link.on('config', config => this.applyChanges(config));
+    link.on('config', config => this.applyServerChanges(config));
     link.on('reject', ({code, details}) =>
       this.update({notice: {code, details}}),
     );
     link.on('voice', packet => this.emit('voice', packet));
     link.on('speaking', speaking => this.emit('speaking', speaking));
-    this.update({nextRetryAtMs: null, ownSession: null});
+    this.update({nextRetryAtMs: null});
     link.open(loadConnectOptions(this.storage, this.getServer()));
   }
 
@@ -162,15 +167,14 @@ export default class Session extends EventEmitter {
 
   handleLinkError(error) {
     const {state, isOffline} = this.snapshot;
+    this.closeLink();
     if (!isRetryable(error, {hasLoggedIn: this.hasLoggedIn, isOffline})) {
-      this.closeLink();
       if (state !== 'connecting') {
         this.emit('cue', 'retriesStopped');
       }
       this.update({...DISCONNECTED_FIELDS, state: 'failed', error});
       return;
     }
-    this.closeLink();
     if (state !== 'reconnecting') {
       this.emit('cue', 'linkLost');
     }
@@ -182,12 +186,11 @@ export default class Session extends EventEmitter {
   }
 
   /** The session counts as connected only after the rejoin, so no speech reaches the root channel. */
-  async handleLogin({ownSession, welcomeText}) {
+  async handleLogin(login) {
     const {link} = this;
     const isRejoin = this.hasLoggedIn;
     this.hasLoggedIn = true;
-    this.update({ownSession, welcomeText});
-    this.handleRoster({});
+    this.applyServerChanges(login);
     this.emit('login', link.transport);
     const notice = await this.channelKeeper.enter(
       link.transport,
@@ -215,7 +218,7 @@ export default class Session extends EventEmitter {
     if (notice || this.snapshot.notice?.code === 'rejoinFailed') {
       this.update({notice});
     }
-    this.channelKeeper.track(this.snapshot);
+    this.trackOwnUser();
   }
 
   /** Joins the channel that a link names, now or at the next login. */
@@ -239,33 +242,30 @@ export default class Session extends EventEmitter {
   }
 
   handleRoster(changes) {
-    const {users, ownSession, channelId, isServerMuted} = {
-      ...this.snapshot,
-      ...changes,
-    };
-    const ownUser = users.get(ownSession);
-    this.applyChanges({
-      ...changes,
-      channelId: ownUser?.channelId ?? channelId,
-      isServerMuted: ownUser?.serverMute ?? isServerMuted,
-    });
-    if (this.getTransport()) {
-      this.channelKeeper.track(this.snapshot);
-      if (
-        changes.channels &&
-        this.channelKeeper.hasHomeReappeared(this.snapshot)
-      ) {
-        this.enterChannel();
-      }
+    this.applyServerChanges(changes);
+    if (!this.getTransport()) {
+      return;
+    }
+    this.trackOwnUser();
+    if (
+      changes.channels &&
+      this.channelKeeper.hasHomeReappeared(this.snapshot)
+    ) {
+      this.enterChannel();
     }
   }
 
-  /** Like `update`, and raises or clears the notice that `changes` call for. */
-  applyChanges(changes) {
-    const next = {...this.snapshot, ...changes};
-    if (next.isServerMuted && !this.snapshot.isServerMuted) {
+  applyServerChanges(changes) {
+    this.update(getNextSnapshot(this.snapshot, changes));
+  }
+
+  /** Remembers the channel, and announces when the server stops relaying the rider's voice. */
+  trackOwnUser() {
+    this.channelKeeper.track(this.snapshot);
+    const isSilenced = !canBeHeard(this.snapshot);
+    if (isSilenced && !this.isSilenced) {
       this.emit('cue', 'serverMuted');
     }
-    this.update({...changes, notice: getChangeNotice(this.snapshot, next)});
+    this.isSilenced = isSilenced;
   }
 }

@@ -29,7 +29,7 @@ export const createSnapshot = serverId => ({
 /** A live session is connected or trying to be. It counts toward the session limit. */
 export const isLive = snapshot => snapshot.state !== 'failed';
 
-export const lacksSpeakPermission = ({channels, channelId}) =>
+const lacksSpeakPermission = ({channels, channelId}) =>
   channels.get(channelId)?.canSpeak === false;
 
 export const canBeHeard = snapshot =>
@@ -45,7 +45,7 @@ const NOTICE_CONDITIONS = {
 };
 
 /** Returns the notice after a change: raised when a condition begins, cleared when it ends. */
-export function getChangeNotice(previous, next) {
+function getNextNotice(previous, next) {
   for (const [code, isMet] of Object.entries(NOTICE_CONDITIONS)) {
     if (isMet(next) && !isMet(previous)) {
       return {code, details: {}};
@@ -57,4 +57,15 @@ export function getChangeNotice(previous, next) {
   const hasMoved =
     previous.state === 'connected' && next.channelId !== previous.channelId;
   return hasMoved && next.notice?.code === 'rejoinFailed' ? null : next.notice;
+}
+
+/** Returns `snapshot` with `changes` from the server, and the fields that derive from them. */
+export function getNextSnapshot(snapshot, changes) {
+  const next = {...snapshot, ...changes};
+  const ownUser = next.users.get(next.ownSession);
+  if (ownUser) {
+    next.channelId = ownUser.channelId;
+    next.isServerMuted = ownUser.serverMute;
+  }
+  return {...next, notice: getNextNotice(snapshot, next)};
 }
