@@ -79,3 +79,16 @@ test('a write after a failed read keeps the stored records', async () => {
 
   expect(readRecords(device, SERVERS_KEY)).toHaveLength(2);
 });
+
+test('the user can discard unreadable records and keep the others', async () => {
+  const {servers, problems, device} = await openWithText(
+    SERVERS_KEY,
+    'damaged',
+  );
+  const server = await servers.add(SERVER);
+
+  await problems.discardUnreadable();
+
+  expect(readRecords(device, SERVERS_KEY)).toEqual([server]);
+  expect(problems.store.getState().unreadableKeys).toEqual([]);
+});

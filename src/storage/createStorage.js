@@ -49,7 +49,14 @@ export function createStorage({keyValueStore, keychain, certificates}) {
     async load() {
       await enqueue(() => Promise.all(tables.map(table => table.load())));
     },
-    problems: {store: problemStore},
+    problems: {
+      store: problemStore,
+      /** Deletes invalid records on the user's request. The identity and later format versions stay. */
+      discardUnreadable: () =>
+        enqueue(() =>
+          Promise.all(tables.map(table => table.discardUnreadable())),
+        ),
+    },
     servers: createServers({
       table: serverTable,
       userPrefTable,

@@ -48,7 +48,16 @@ export function createTable({keyValueStore, key, schema, onReadable}) {
     store.setState({items});
   }
 
+  async function discardUnreadable() {
+    if (unreadableRecords.length > 0) {
+      await keyValueStore.setItem(key, encodeDocument(store.getState().items));
+      unreadableRecords = [];
+      onReadable(key, true);
+    }
+  }
+
   return {
+    discardUnreadable,
     store,
     load,
     read,
