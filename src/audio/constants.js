@@ -8,3 +8,6 @@ export const BLOCKS_PER_SECOND = 1000 / BLOCK_MS;
 
 /** The longest Opus packet holds 120 ms. */
 export const MAX_PACKET_SAMPLES = 120 * SAMPLES_PER_MS;
+
+/** The device's queue rides out a JS thread that is busy for almost this long. */
+export const OUTPUT_QUEUE_BLOCKS = 6;
