@@ -1,0 +1,26 @@
+import {createAclOperations} from './aclOperations';
+import {createBanOperations} from './banOperations';
+import {createChannelOperations} from './channelOperations';
+import {createRegistrationOperations} from './registrationOperations';
+import {createUserOperations} from './userOperations';
+
+/** Runs tasks one after another, so that two read-modify-write cycles cannot interleave. */
+function createSerialRunner() {
+  let tail = Promise.resolve();
+  return task => {
+    tail = tail.then(task, task);
+    return tail;
+  };
+}
+
+/** Server administration. Every operation returns a promise; docs/protocol.md lists the errors. */
+export function createAdmin({requests, server}) {
+  const dependencies = {requests, server, runSerially: createSerialRunner()};
+  return {
+    ...createChannelOperations(dependencies),
+    ...createUserOperations(dependencies),
+    ...createRegistrationOperations(dependencies),
+    ...createBanOperations(dependencies),
+    ...createAclOperations(dependencies),
+  };
+}

@@ -1,0 +1,53 @@
+import SpeakingTracker from './SpeakingTracker';
+
+const DEFAULT_PREF = {muted: false, volumePct: 100};
+
+/** Applies the local mute and volume of each user to incoming voice. */
+export default class VoiceReceiver {
+  constructor({scheduler, users, onVoice, onSpeaking}) {
+    Object.assign(this, {users, onVoice});
+    this.prefsByUserName = new Map();
+    this.speakingTracker = new SpeakingTracker({
+      scheduler,
+      onChange: onSpeaking,
+    });
+  }
+
+  setUserPref(userName, {muted, volumePct}) {
+    const previous = this.getUserPref(userName);
+    this.prefsByUserName.set(userName, {
+      muted: muted ?? previous.muted,
+      volumePct: volumePct ?? previous.volumePct,
+    });
+  }
+
+  getUserPref(userName) {
+    return this.prefsByUserName.get(userName) ?? DEFAULT_PREF;
+  }
+
+  handlePacket(packet) {
+    const {session, opusData, frameNumber, isTerminator} = packet;
+    const user = this.users.get(session);
+    const pref = user && this.getUserPref(user.name);
+    if (!pref || pref.muted) {
+      this.removeSpeaker(session);
+      return;
+    }
+    this.speakingTracker.handlePacket(packet);
+    this.onVoice({
+      session,
+      opusData,
+      frameNumber,
+      isTerminator,
+      gain: pref.volumePct / 100,
+    });
+  }
+
+  removeSpeaker(session) {
+    this.speakingTracker.endSpeaking(session);
+  }
+
+  close() {
+    this.speakingTracker.endAllSpeaking();
+  }
+}
