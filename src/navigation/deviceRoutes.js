@@ -1,1 +1,4 @@
-export default {};
+import RemoteLearningScreen from '../screens/device/RemoteLearningScreen';
+import RemotesScreen from '../screens/device/RemotesScreen';
+
+export default {Remotes: RemotesScreen, RemoteLearning: RemoteLearningScreen};

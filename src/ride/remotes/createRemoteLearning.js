@@ -186,6 +186,8 @@ export function createRemoteLearning({
     return step !== 'idle' && isForeground;
   }
 
+  /** Enters the 'scanning' step without scanning, which needs a permission first. */
+  const chooseBleDevice = () => enterStep({step: 'scanning'});
   const stop = () => enterStep();
   const watch = () => [
     appState.subscribe(isForeground => store.setState({isForeground})),
@@ -196,6 +198,7 @@ export function createRemoteLearning({
     store,
     isActive,
     listenForKeys,
+    chooseBleDevice,
     scanBleDevices,
     listenToBleDevice,
     saveBinding,

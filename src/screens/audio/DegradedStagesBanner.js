@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import Banner from '../../components/Banner';
+import {useApplication} from '../../context/ApplicationContext';
+
+/** Names each stage of the capture chain that is off. Renders nothing while all of them run. */
+const DegradedStagesBanner = () => {
+  const {t} = useTranslation();
+  const {engine} = useApplication().client;
+  const disabledStages = useStore(engine.store, state => state.disabledStages);
+  const isDenoiserFailed = useStore(
+    engine.store,
+    state => state.isDenoiserFailed,
+  );
+  const stages = disabledStages
+    .map(stage => t(`audio.degraded.stages.${stage}`))
+    .join(', ');
+
+  return (
+    <>
+      {isDenoiserFailed && (
+        <Banner
+          icon="weather-windy"
+          title={t('audio.degraded.failedTitle')}
+          message={t('audio.degraded.failedMessage')}
+        />
+      )}
+      {disabledStages.length > 0 && (
+        <Banner
+          icon="speedometer-slow"
+          title={t('audio.degraded.title')}
+          message={t('audio.degraded.message', {stages})}
+          action={{
+            label: t('audio.degraded.restore'),
+            onPress: () => engine.restoreStages(),
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export default DegradedStagesBanner;

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {BLOCK_MS} from '../../../audio/constants';
+import Card from '../../../components/Card';
+import Pill from '../../../components/Pill';
+import Screen from '../../../components/Screen';
+import PermissionBanner from '../../device/PermissionBanner';
+import DegradedStagesBanner from '../DegradedStagesBanner';
+import RecorderRow from '../RecorderRow';
+import useAudioHold from '../useAudioHold';
+import LoadSection from './LoadSection';
+import SoundLogSection from './SoundLogSection';
+import SpectrumCard from './SpectrumCard';
+import StagesCard from './StagesCard';
+import useDiagnosticsStore from './useDiagnosticsStore';
+
+const BlockTimePill = ({diagnostics}) => {
+  const {t} = useTranslation();
+  const meanMs = useStore(diagnostics, ({blockTimeMs}) =>
+    blockTimeMs.mean.toFixed(1),
+  );
+  const isOverBudget = useStore(
+    diagnostics,
+    ({blockTimeMs}) => blockTimeMs.mean > blockTimeMs.budget,
+  );
+  return (
+    <Pill
+      tone={isOverBudget ? 'warning' : 'success'}
+      icon="speedometer"
+      maxScale={1.1}
+      label={t('audio.diagnostics.blockTime', {meanMs, blockMs: BLOCK_MS})}
+    />
+  );
+};
+
+const DiagnosticsScreen = () => {
+  const {t} = useTranslation();
+  const diagnostics = useDiagnosticsStore();
+  useAudioHold();
+
+  return (
+    <Screen
+      title={t('audio.diagnostics.title')}
+      headerRight={<BlockTimePill diagnostics={diagnostics} />}>
+      <PermissionBanner
+        name="microphone"
+        title={t('audio.microphone.permissionTitle')}
+        message={t('audio.microphone.permissionMessage')}
+      />
+      <DegradedStagesBanner />
+      <SpectrumCard diagnostics={diagnostics} />
+      <StagesCard diagnostics={diagnostics} />
+      <SoundLogSection diagnostics={diagnostics} />
+      <Card isList>
+        <RecorderRow />
+      </Card>
+      <LoadSection diagnostics={diagnostics} />
+    </Screen>
+  );
+};
+
+export default DiagnosticsScreen;
