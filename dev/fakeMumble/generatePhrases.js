@@ -1,14 +1,14 @@
 // Regenerates phrases.json. Needs espeak-ng and sox:
-//   node dev/fakeMumble/generatePhrases.mjs
+//   node -r ./dev/registerBabel.js dev/fakeMumble/generatePhrases.js
 
-/* eslint-env es2022 */
-
-import {createEncoder} from 'libopus-wasm';
 import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
+import path from 'node:path';
+import {createWasmCodec} from '../standIns/wasmCodec';
 
 const PACKET_SAMPLE_COUNT = 960;
 const BITRATE = 16000;
+const SOX_ARGUMENTS = '-q -V1 -t wav - -t f32 -r 48000 -c 1 - gain -n -6';
 const PHRASES = [
   {voice: 'en-gb+f3', text: 'Gravel in the next bend, take it easy.'},
   {voice: 'en-us+m3', text: 'I need fuel in twenty kilometres.'},
@@ -18,33 +18,33 @@ const PHRASES = [
 
 function synthesizeSpeech({voice, text}) {
   const wav = execFileSync('espeak-ng', ['-v', voice, '--stdout', text]);
-  const soxArguments =
-    '-q -V1 -t wav - -t f32 -r 48000 -c 1 - gain -n -6'.split(' ');
-  const raw = execFileSync('sox', soxArguments, {input: wav});
+  const raw = execFileSync('sox', SOX_ARGUMENTS.split(' '), {input: wav});
   return new Float32Array(Uint8Array.from(raw).buffer);
 }
 
-async function encodePhrase(phrase) {
+function encodePhrase(codec, phrase) {
   const samples = synthesizeSpeech(phrase);
-  const encoder = await createEncoder({channels: 1, bitrate: BITRATE});
+  const encoder = codec.createEncoder();
+  encoder.configure({bitrate: BITRATE, expectedLossPercent: 0});
   const packets = [];
   for (
     let end = PACKET_SAMPLE_COUNT;
     end <= samples.length;
     end += PACKET_SAMPLE_COUNT
   ) {
-    const packet = encoder.encodeFloat(
+    const packet = encoder.encode(
       samples.subarray(end - PACKET_SAMPLE_COUNT, end),
     );
     packets.push(Buffer.from(packet).toString('base64'));
   }
-  encoder.free();
+  encoder.close();
   return {text: phrase.text, packets: packets.join(' ')};
 }
 
-Promise.all(PHRASES.map(encodePhrase)).then(phrases =>
+createWasmCodec().then(codec => {
+  const phrases = PHRASES.map(phrase => encodePhrase(codec, phrase));
   fs.writeFileSync(
-    new URL('phrases.json', import.meta.url),
+    path.join(__dirname, 'phrases.json'),
     `${JSON.stringify(phrases, null, 2)}\n`,
-  ),
-);
+  );
+});
