@@ -1,0 +1,77 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {PROFILE_NAMES} from '../../src/audio/capture/profiles';
+import {runChain} from '../audio/runChain';
+import {readWav, writeWav} from '../audio/wavFiles';
+import {loadNodeDenoiser} from '../denoiser/nodeDenoiser';
+
+const PROFILE_CHOICES = [...PROFILE_NAMES, 'auto'];
+const USAGE = `Usage: npm run process-audio -- --input-directory A --output-directory B [--profile ${PROFILE_CHOICES.join('|')}]`;
+
+function parseOptions() {
+  const {values} = parseArgs({
+    options: {
+      'input-directory': {type: 'string'},
+      'output-directory': {type: 'string'},
+      profile: {type: 'string', default: 'auto'},
+    },
+  });
+  if (!values['input-directory'] || !values['output-directory']) {
+    throw new Error(USAGE);
+  }
+  const profile = values.profile.trim().toLowerCase();
+  if (!PROFILE_CHOICES.includes(profile)) {
+    throw new Error(
+      `--profile "${values.profile}" is not one of ${PROFILE_CHOICES.join(', ')}`,
+    );
+  }
+  return {
+    inputDirectory: values['input-directory'],
+    outputDirectory: values['output-directory'],
+    profile,
+  };
+}
+
+async function processFile(inputPath, outputDirectory, profile) {
+  const samples = readWav(inputPath);
+  // Loaded here so that a failure is an error, not the chain's fallback.
+  const model = await loadNodeDenoiser();
+  const {denoised, transmittedSpansMs} = await runChain(samples, {
+    loadDenoiser: async () => model,
+    profile,
+  });
+  const outputStem = path.join(outputDirectory, path.parse(inputPath).name);
+  writeWav(`${outputStem}.wav`, denoised);
+  fs.writeFileSync(
+    `${outputStem}.json`,
+    `${JSON.stringify({transmittedSpansMs})}\n`,
+  );
+}
+
+function reportError(message) {
+  console.error(message);
+  process.exitCode = 1;
+}
+
+async function processDirectory() {
+  const {inputDirectory, outputDirectory, profile} = parseOptions();
+  const names = fs.readdirSync(inputDirectory).filter(n => /\.wav$/i.test(n));
+  if (names.length === 0) {
+    throw new Error(`--input-directory ${inputDirectory} has no WAV file`);
+  }
+  fs.mkdirSync(outputDirectory, {recursive: true});
+  if (fs.realpathSync(inputDirectory) === fs.realpathSync(outputDirectory)) {
+    throw new Error(
+      '--output-directory equals --input-directory; the input would be overwritten',
+    );
+  }
+  for (const name of names.sort()) {
+    const inputPath = path.join(inputDirectory, name);
+    await processFile(inputPath, outputDirectory, profile).catch(error =>
+      reportError(`${inputPath}: ${error.message}`),
+    );
+  }
+}
+
+processDirectory().catch(error => reportError(error.message));
