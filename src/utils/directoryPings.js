@@ -44,3 +44,12 @@ export function sortByPing(entries, results) {
     ...entries.filter(entry => !results.get(entry)),
   ];
 }
+
+/** Whether `server` is set to use a proxy, including one that is deleted or unreadable. */
+export function isProxied(storage, server) {
+  try {
+    return storage.proxies.getProxyFor(server) !== null;
+  } catch {
+    return true;
+  }
+}

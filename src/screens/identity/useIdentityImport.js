@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {useApplication} from '../../context/ApplicationContext';
+import {useSheet} from '../../context/SheetContext';
+import {useToast} from '../../context/ToastContext';
+import useAction from '../../hooks/useAction';
+import useConfirm from '../../hooks/useConfirm';
+import ImportPasswordSheet from './ImportPasswordSheet';
+
+/** Returns `importIdentity()`, which picks a PKCS#12 file and asks before it replaces the identity. */
+export default function useIdentityImport({currentSha256, onReplaced}) {
+  const {t} = useTranslation();
+  const {services, client} = useApplication();
+  const {certificates, files} = services;
+  const {showSheet, hideSheet} = useSheet();
+  const showToast = useToast();
+  const runAction = useAction();
+  const confirm = useConfirm();
+
+  async function offerReplacement(identity) {
+    const {commonName, sha256} = await certificates.describe(
+      identity.certificatePem,
+    );
+    if (sha256 === currentSha256) {
+      hideSheet();
+      showToast(t('sharing.identity.alreadyInUse'));
+      return;
+    }
+    const isConfirmed = await confirm({
+      icon: 'card-account-details',
+      title: t('sharing.identity.replaceTitle'),
+      message: t('sharing.identity.replaceMessage', {
+        name: commonName || t('sharing.identity.unnamed'),
+      }),
+      confirmLabel: t('sharing.identity.replaceAction'),
+    });
+    if (isConfirmed) {
+      await client.storage.identity.replaceIdentity(identity);
+      await onReplaced();
+      showToast(t('sharing.identity.replaced'));
+    }
+  }
+
+  async function openFile(bytes, password) {
+    try {
+      await offerReplacement(await certificates.importPkcs12(bytes, password));
+      return true;
+    } catch (error) {
+      if (error.code === 'wrongPassword') {
+        return false;
+      }
+      throw error;
+    }
+  }
+
+  return () =>
+    runAction(async () => {
+      const file = await files.pickFile();
+      // Desktop Mumble exports with an empty password.
+      if (file && !(await openFile(file.bytes, ''))) {
+        showSheet(
+          <ImportPasswordSheet
+            fileName={file.name}
+            openFile={password => openFile(file.bytes, password)}
+          />,
+        );
+      }
+    });
+}

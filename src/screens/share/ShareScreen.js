@@ -1,0 +1,7 @@
+import ProxyShare from './ProxyShare';
+import ServerShare from './ServerShare';
+
+const ShareScreen = ({route: {params}}) =>
+  params.proxyId ? <ProxyShare {...params} /> : <ServerShare {...params} />;
+
+export default ShareScreen;
