@@ -7,6 +7,8 @@ import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
+import useAction from '../../hooks/useAction';
+import useConfirm from '../../hooks/useConfirm';
 import ExportSheet, {getExportPath} from './ExportSheet';
 import IdentityCard from './IdentityCard';
 import useIdentityImport from './useIdentityImport';
@@ -16,6 +18,8 @@ const IdentityScreen = () => {
   const {services, client} = useApplication();
   const {certificates, files} = services;
   const {showSheet} = useSheet();
+  const runAction = useAction();
+  const confirm = useConfirm();
   const [{description, error}, setState] = useState({});
 
   const loadDescription = useCallback(async () => {
@@ -30,6 +34,24 @@ const IdentityScreen = () => {
     currentSha256: description?.sha256,
     onReplaced: loadDescription,
   });
+
+  const createIdentity = async () => {
+    const isConfirmed = await confirm({
+      icon: 'card-account-details',
+      title: t('sharing.identity.createTitle'),
+      message: t('sharing.identity.createMessage'),
+      confirmLabel: t('sharing.identity.replaceAction'),
+    });
+    if (isConfirmed) {
+      runAction(async () => {
+        const identity = await certificates.generate(
+          t('sharing.identity.defaultName'),
+        );
+        await client.storage.identity.replaceIdentity(identity);
+        await loadDescription();
+      });
+    }
+  };
 
   useEffect(() => {
     loadDescription();
@@ -77,6 +99,15 @@ const IdentityScreen = () => {
           subtitle={t('sharing.identity.importHint')}
           onPress={importIdentity}
         />
+        {error && (
+          <ListRow
+            icon="autorenew"
+            color="danger"
+            title={t('sharing.identity.create')}
+            right={null}
+            onPress={createIdentity}
+          />
+        )}
       </Card>
     </Screen>
   );
