@@ -1,0 +1,14 @@
+// @flow strict-local
+
+import type {TurboModule} from 'react-native';
+import {TurboModuleRegistry} from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** The settingName is overlay, backgroundAudio or notifications. */
+  +isSettingEnabled: (settingName: string) => Promise<boolean>;
+  /** Opens the system page of settingName, and resolves when it closes. */
+  +openSetting: (settingName: string) => Promise<void>;
+  +setWakeLockHeld: (isHeld: boolean) => void;
+}
+
+export default TurboModuleRegistry.get<Spec>('LeewardSystemAndroid');
