@@ -8,6 +8,8 @@ export interface Spec extends TurboModule {
   +isSettingEnabled: (settingName: string) => Promise<boolean>;
   /** Opens the system page of settingName, and resolves when it closes. */
   +openSetting: (settingName: string) => Promise<void>;
+  /** Null from Android 10, which has a resolver API, and without a network. */
+  +getDnsServerAddress: () => Promise<?string>;
   +setWakeLockHeld: (isHeld: boolean) => void;
 }
 

@@ -5,18 +5,10 @@ import NativeAudioSession from '../../specs/NativeLeewardAudioSession';
 import {rethrowAsCodedError} from './rethrowAsCodedError';
 
 /** Voice-communication mode, routes and interruptions. */
-export function createAudioSession({appState}) {
+export function createAudioSession() {
   const emitter = new EventEmitter();
   const isIos = Platform.OS === 'ios';
-  let isInterrupted = false;
   let reportedRoutesJson = null;
-
-  function reportInterruption(isInterruptedNow) {
-    if (isInterrupted !== isInterruptedNow) {
-      isInterrupted = isInterruptedNow;
-      emitter.emit('interruption', {isInterrupted});
-    }
-  }
 
   function reportRoutes(routes) {
     const routesJson = JSON.stringify(routes);
@@ -33,17 +25,13 @@ export function createAudioSession({appState}) {
   }
 
   NativeAudioSession.onRoutesChanged(reportRoutes);
-  NativeAudioSession.onInterruption(reportInterruption);
+  NativeAudioSession.onInterruption(isInterrupted =>
+    emitter.emit('interruption', {isInterrupted}),
+  );
   if (isIos) {
     // Otherwise the library sets its own category, and restarts its engine after an interruption with no call running.
     AudioManager.disableSessionManagement();
     AudioManager.observeAudioInterruptions(true);
-    // iOS does not guarantee an end notification. If the interruption still lasts, activate rejects.
-    appState.subscribe(isForeground => {
-      if (isForeground) {
-        reportInterruption(false);
-      }
-    });
   }
 
   return Object.assign(emitter, {

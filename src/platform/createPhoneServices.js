@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import {getModel, getVersion, isLowRamDevice} from 'react-native-device-info';
 import NativeLeewardCore from '../../specs/NativeLeewardCore';
+import NativeSystem from '../../specs/NativeLeewardSystemAndroid';
 import MumbleTransport from '../mumble/MumbleTransport';
 import {fetchDirectory} from '../utils/directoryClient';
 import {createAndroidPermissions} from './androidPermissions';
@@ -28,6 +29,12 @@ import {createRemoteKeys} from './remoteKeys';
 import {clipboard, links, share} from './sharing';
 import {loadTfliteDenoiser} from './tfliteDenoiser';
 
+/** Null selects the system's resolver, which answers SRV queries on iOS and from Android 10. */
+async function getDnsServer() {
+  const host = await NativeSystem?.getDnsServerAddress();
+  return host ? {host} : null;
+}
+
 const createAndroidServices = ({scheduler, appState, keyValueStore}) => ({
   backgroundService: createAndroidBackgroundService({scheduler, appState}),
   floatingWindow: createOverlayWindow({appState}),
@@ -44,7 +51,9 @@ const createIosServices = () => ({
 
 /** Builds every service from the phone's libraries and native modules. Call it once per process. */
 export function createPhoneServices() {
-  const nativeServices = createNativeServices(NativeLeewardCore);
+  const nativeServices = createNativeServices(NativeLeewardCore, {
+    getDnsServer,
+  });
   const {scheduler, network} = nativeServices;
   const appState = createAppState();
   const keyValueStore = createAsyncStorage('leeward');
@@ -56,7 +65,7 @@ export function createPhoneServices() {
       : createIosServices()),
     appState,
     audioDevice: createAudioDevice(),
-    audioSession: createAudioSession({appState}),
+    audioSession: createAudioSession(),
     clipboard,
     createTransport: () => new MumbleTransport({network, scheduler}),
     deviceInfo: {
