@@ -74,9 +74,10 @@ export default class FakeServer {
     this.bans = bans.map(ban => ({...ban, ...parseBanAddress(ban.address)}));
     this.registrations = [...riders, ...offlineRegistrations]
       .filter(({userId}) => userId !== undefined)
-      .map(({userId, name, channelId}) => ({
+      .map(({userId, name, hash, channelId}) => ({
         userId,
         name,
+        hash,
         lastChannel: channelId,
         lastSeen: formatServerTime(),
       }));

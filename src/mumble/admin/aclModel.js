@@ -33,8 +33,13 @@ export function decodeAcl(message, {ids = [], names = []} = {}) {
   const describeMembers = (memberIds = []) =>
     memberIds.map(id => ({id, name: namesById.get(id) ?? null}));
 
+  const inheritsEntries = message.inheritAcls ?? true;
+  // The server lists the parents' entries even where they do not apply.
+  const applicableEntries = (message.acls ?? []).filter(
+    entry => inheritsEntries || entry.inherited === false,
+  );
   const entries = addKeys(
-    (message.acls ?? []).map(entry => ({
+    applicableEntries.map(entry => ({
       isInherited: entry.inherited ?? true,
       userId: entry.userId ?? null,
       userName: namesById.get(entry.userId) ?? null,
@@ -61,7 +66,7 @@ export function decodeAcl(message, {ids = [], names = []} = {}) {
 
   return {
     channelId: message.channelId,
-    inheritsEntries: message.inheritAcls ?? true,
+    inheritsEntries,
     entries,
     groups,
     password: getChannelPassword(entries),

@@ -43,7 +43,10 @@ export function createRegistrationOperations({requests}) {
     return getRegisteredUsers();
   }
 
-  /** Resolves with `{id, name}`. Unlike the list, this needs no permission. */
+  /**
+   * Resolves with `{id, name}`; letter case is ignored, and `name` may repeat that of the query.
+   * Unlike the list, this needs no permission.
+   */
   async function findRegisteredUser(userName) {
     const {ids = [], names = []} = await requests.request(
       'QueryUsers',

@@ -1,0 +1,4 @@
+import {startFakeEnvironment} from '../support/mumble/environments';
+import {describeServerContract} from '../support/mumble/serverContract';
+
+describeServerContract(startFakeEnvironment);
