@@ -5,6 +5,18 @@ import {
   Tensor,
 } from '@litertjs/core';
 
+/** LiteRT always probes for WebGPU and warns when there is none; this model needs only the CPU. */
+async function loadRuntime(runtimePath) {
+  const {warn} = console;
+  console.warn = (message, ...details) =>
+    String(message).includes('WebGPU') || warn(message, ...details);
+  try {
+    await loadLiteRt(runtimePath);
+  } finally {
+    console.warn = warn;
+  }
+}
+
 /**
  * Runs the app's model file on LiteRT's WebAssembly build.
  *
@@ -12,7 +24,7 @@ import {
  * @param {Uint8Array | string} modelSource The model's bytes or URL.
  */
 export async function loadLiteRtDenoiser(runtimePath, modelSource) {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(runtimePath));
+  await (getGlobalLiteRtPromise() ?? loadRuntime(runtimePath));
   const model = await loadAndCompile(modelSource, {accelerator: 'wasm'});
   const [, tensorLength] = model.getInputDetails()[0].shape;
   return {

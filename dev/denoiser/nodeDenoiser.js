@@ -22,8 +22,6 @@ function importRuntimeScript(scriptPath) {
 
 export function loadNodeDenoiser() {
   global.self ??= global;
-  // LiteRT looks for WebGPU there, and Node 20 has no navigator.
-  global.navigator ??= {};
   global.importScripts = importRuntimeScript;
   const modelBytes = new Uint8Array(fs.readFileSync(MODEL_PATH));
   return loadLiteRtDenoiser(RUNTIME_DIRECTORY, modelBytes);

@@ -16,6 +16,7 @@ export class LookAhead {
       () => new Float32Array(BLOCK_SIZE),
     );
     this.oldestIndex = 0;
+    this.openBlockCount = 0;
     this.queue = new TimeStretchQueue((LOOK_AHEAD_BLOCKS + 1) * BLOCK_SIZE);
     this.output = new Float32Array(BLOCK_SIZE);
   }
@@ -24,14 +25,17 @@ export class LookAhead {
   processBlock(block, isOpen) {
     const {ring, queue, output, oldestIndex} = this;
     if (isOpen) {
-      if (queue.length === 0) {
+      if (this.openBlockCount++ === 0) {
         for (let offset = 0; offset < LOOK_AHEAD_BLOCKS; offset++) {
           queue.write(ring[(oldestIndex + offset) % LOOK_AHEAD_BLOCKS]);
         }
       }
       queue.write(block);
-      queue.read(output, DRAIN_SPEED, DRAINED_SAMPLES);
+      // The buffered blocks hold the first consonant, so they are not compressed.
+      const speed = this.openBlockCount > LOOK_AHEAD_BLOCKS ? DRAIN_SPEED : 1;
+      queue.read(output, speed, DRAINED_SAMPLES);
     } else {
+      this.openBlockCount = 0;
       queue.clear();
       output.set(ring[oldestIndex]);
     }

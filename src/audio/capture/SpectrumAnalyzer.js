@@ -2,7 +2,7 @@ import FFT from 'fft.js';
 import {BLOCK_SIZE, SAMPLE_RATE} from '../constants';
 import {powerToDb} from './decibels';
 
-const FFT_SIZE = 2048;
+const FFT_SIZE = 1024;
 const BIN_WIDTH_HZ = SAMPLE_RATE / FFT_SIZE;
 const BAND_COUNT = 48;
 const MIN_FREQUENCY_HZ = 50;
