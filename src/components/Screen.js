@@ -1,9 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import useContentInsets from '../hooks/useContentInsets';
 import {sizes, spacing} from '../theme';
 import Header from './Header';
+
+// On Android the activity shrinks the root view by the keyboard's height.
+const KEYBOARD_BEHAVIOR = Platform.select({ios: 'padding'});
 
 /**
  * The frame of every screen: header, safe areas, keyboard avoidance and a centred column.
@@ -27,7 +36,7 @@ const Screen = ({
 
   return (
     <KeyboardAvoidingView
-      behavior="padding"
+      behavior={KEYBOARD_BEHAVIOR}
       style={[styles.fill, {backgroundColor: colors.background}]}>
       <Header
         title={title}

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {useTheme} from '../context/ThemeContext';
 import {radii, spacing} from '../theme';
@@ -52,6 +52,7 @@ const Sheet = ({children, onDismiss}) => {
       ref={sheetRef}
       isModal={false}
       gestureEnabled
+      keyboardHandlerEnabled={Platform.OS === 'ios'}
       overdrawEnabled={false}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.7}

@@ -1,9 +1,13 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import useConfirm from './useConfirm';
 
-/** Asks before a screen with unsaved changes closes. Returns `leaveScreen()`, which closes it without asking. */
+/** Asks before a screen with unsaved changes closes. Returns `leaveScreen(action)`, which closes it without asking. */
 export default function useDiscardPrompt(hasChanges) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -24,8 +28,8 @@ export default function useDiscardPrompt(hasChanges) {
     }
   });
 
-  return () => {
+  return (action = CommonActions.goBack()) => {
     isLeaving.current = true;
-    navigation.goBack();
+    navigation.dispatch(action);
   };
 }

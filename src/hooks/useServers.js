@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useStore} from 'zustand';
 import {useApplication} from '../context/ApplicationContext';
 
@@ -11,4 +12,10 @@ export function useServer(serverId) {
   return useStore(servers.store, state =>
     state.items.find(server => server.id === serverId),
   );
+}
+
+/** Returns the server as it was on mount, for a sheet that stays on screen briefly after its action changed or removed it. */
+export function useServerSnapshot(serverId) {
+  const [server] = useState(useServer(serverId));
+  return server;
 }

@@ -1,6 +1,8 @@
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useApplication} from '../context/ApplicationContext';
+import {getSpeakerKey, isLive} from '../sessions/snapshot';
+import {useServers} from './useServers';
 
 /** Re-renders only when the selected value changes, compared shallowly. */
 export function useSessions(selector) {
@@ -20,6 +22,16 @@ export function useIsSpeaking(serverId, userSession) {
   const {sessions} = useApplication().client;
   return useStore(
     sessions.speakingStore,
-    state => `${serverId}:${userSession}` in state,
+    state => getSpeakerKey(serverId, userSession) in state,
+  );
+}
+
+/** Returns the saved servers that are connected or connecting, in connection order. */
+export function useLiveServers() {
+  const servers = useServers();
+  return useSessions(state =>
+    state.items
+      .filter(isLive)
+      .flatMap(({serverId}) => servers.filter(({id}) => id === serverId)),
   );
 }

@@ -1,3 +1,9 @@
+export const MODE_ICONS = {
+  ptt: 'gesture-tap',
+  vad: 'account-voice',
+  open: 'microphone',
+};
+
 const APPEARANCES = {
   idle: {tone: 'neutral', icon: 'microphone-off'},
   connecting: {tone: 'warning', icon: 'sync'},

@@ -1,0 +1,85 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator, TransitionPresets} from '@react-navigation/stack';
+import {use, useMemo} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {useApplication} from '../context/ApplicationContext';
+import {SheetProvider} from '../context/SheetContext';
+import {useTheme} from '../context/ThemeContext';
+import {ToastProvider} from '../context/ToastContext';
+import AboutScreen from '../screens/about/AboutScreen';
+import LicencesScreen from '../screens/about/LicencesScreen';
+import PrivacyScreen from '../screens/about/PrivacyScreen';
+import IncomingLinkHost from '../screens/links/IncomingLinkHost';
+import SessionPromptHost from '../screens/prompts/SessionPromptHost';
+import ServerFormScreen from '../screens/serverForm/ServerFormScreen';
+import TalkScreen from '../screens/talk/TalkScreen';
+import adminRoutes from './adminRoutes';
+import audioRoutes from './audioRoutes';
+import deviceRoutes from './deviceRoutes';
+import proxiesRoutes from './proxiesRoutes';
+import sharingRoutes from './sharingRoutes';
+import TabNavigator from './TabNavigator';
+
+const ROUTES = {
+  Tabs: TabNavigator,
+  ServerForm: ServerFormScreen,
+  About: AboutScreen,
+  Licences: LicencesScreen,
+  Privacy: PrivacyScreen,
+  ...adminRoutes,
+  ...audioRoutes,
+  ...deviceRoutes,
+  ...proxiesRoutes,
+  ...sharingRoutes,
+};
+
+// A dismiss gesture would cancel a held talk button when the glove slips.
+const TALK_OPTIONS = {
+  ...TransitionPresets.ModalSlideFromBottomIOS,
+  gestureEnabled: false,
+};
+
+const Stack = createStackNavigator();
+
+const AppNavigator = ({navigationRef}) => {
+  use(useApplication().started);
+  const {colors, isDark} = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ToastProvider>
+        <SheetProvider>
+          <Stack.Navigator
+            screenOptions={{headerShown: false, cardStyle: styles.card}}>
+            {Object.entries(ROUTES).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+            <Stack.Screen
+              name="Talk"
+              component={TalkScreen}
+              options={TALK_OPTIONS}
+            />
+          </Stack.Navigator>
+          <SessionPromptHost />
+          <IncomingLinkHost />
+        </SheetProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+};
+
+const styles = StyleSheet.create({card: {flex: 1}});
+
+export default AppNavigator;

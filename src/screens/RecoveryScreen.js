@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import {useApplication} from '../context/ApplicationContext';
+import {useTheme} from '../context/ThemeContext';
+import {spacing} from '../theme';
+
+/** Replaces the screens after a render error. The call lives outside React and keeps running. */
+const RecoveryScreen = ({error, onReset}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {call, sessions} = useApplication().client;
+  const isInCall = useStore(call.store, state => state.isActive);
+  return (
+    <SafeAreaView style={[styles.fill, {backgroundColor: colors.background}]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="wrench"
+          tone="warning"
+          title={t('common.recovery.title')}
+          message={t(
+            isInCall ? 'common.recovery.inCall' : 'common.recovery.idle',
+          )}>
+          <Button
+            size="rideControl"
+            icon="refresh"
+            label={t('common.recovery.reload')}
+            onPress={onReset}
+          />
+          {isInCall && (
+            <Button
+              variant="danger"
+              icon="phone-hangup"
+              label={t('talk.disconnect')}
+              onPress={() => sessions.disconnectAll()}
+            />
+          )}
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            numberOfLines={4}
+            selectable>
+            {error.message}
+          </AppText>
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {flexGrow: 1, padding: spacing.lg},
+});
+
+export default RecoveryScreen;

@@ -1,0 +1,120 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import Pill from '../../components/Pill';
+import SwipeRow from '../../components/SwipeRow';
+import Touchable from '../../components/Touchable';
+import {useSheet} from '../../context/SheetContext';
+import {useTheme} from '../../context/ThemeContext';
+import useConnect from '../../hooks/useConnect';
+import useSecondsToRetry from '../../hooks/useSecondsToRetry';
+import {useSession} from '../../hooks/useSessions';
+import {sizes, spacing} from '../../theme';
+import describeError from '../../utils/describeError';
+import getServerName from '../../utils/getServerName';
+import {formatAddress} from '../../utils/links';
+import ServerFacts from './ServerFacts';
+import ServerSheet from './ServerSheet';
+import useServerActions from './useServerActions';
+
+const STATE_BADGES = {
+  idle: {tone: 'accent'},
+  connecting: {tone: 'warning', icon: 'sync'},
+  reconnecting: {tone: 'warning', icon: 'sync'},
+  connected: {tone: 'success', icon: 'check-circle'},
+  failed: {tone: 'danger', icon: 'alert-circle'},
+};
+
+const ServerCard = ({server}) => {
+  const {t} = useTranslation();
+  const {isLargeText} = useTheme();
+  const {showSheet} = useSheet();
+  const connect = useConnect();
+  const {editServer, deleteServer} = useServerActions(server);
+  const {
+    state = 'idle',
+    error,
+    nextRetryAtMs,
+  } = useSession(server.id, session => ({
+    state: session.state,
+    error: session.error,
+    nextRetryAtMs: session.nextRetryAtMs,
+  })) ?? {};
+  const seconds = useSecondsToRetry(nextRetryAtMs);
+  const name = getServerName(server);
+  const badge = STATE_BADGES[state];
+  const showActions = () => showSheet(<ServerSheet serverId={server.id} />);
+
+  return (
+    <SwipeRow
+      actions={[
+        {icon: 'pencil', label: t('common.edit'), onPress: editServer},
+        {
+          icon: 'delete',
+          label: t('common.delete'),
+          color: 'danger',
+          onPress: deleteServer,
+        },
+      ]}>
+      <Touchable onPress={() => connect(server.id)} onLongPress={showActions}>
+        <Card outline={state === 'idle' ? undefined : badge.tone}>
+          <View style={[styles.heading, isLargeText && styles.stacked]}>
+            <View style={styles.names}>
+              <AppText variant="cardTitle" numberOfLines={2}>
+                {name}
+              </AppText>
+              <AppText
+                variant="secondary"
+                color="secondaryText"
+                numberOfLines={isLargeText ? 2 : 1}>
+                {name === formatAddress(server)
+                  ? t('servers.asUser', {username: server.username})
+                  : formatAddress(server)}
+              </AppText>
+            </View>
+            <Pill
+              {...badge}
+              label={
+                seconds === null
+                  ? t(`servers.state.${state}`)
+                  : t('talk.retryIn', {seconds})
+              }
+            />
+          </View>
+          {error && state !== 'connected' && (
+            <AppText variant="secondary" color={badge.tone}>
+              {describeError(error, t)}
+            </AppText>
+          )}
+          <View style={styles.facts}>
+            <ServerFacts server={server} state={state} />
+          </View>
+        </Card>
+      </Touchable>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.more', {name})}
+        onPress={showActions}
+        style={styles.more}
+      />
+    </SwipeRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  stacked: {flexDirection: 'column', alignItems: 'flex-start'},
+  names: {flexGrow: 1, flexShrink: 1, maxWidth: '100%'},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    minHeight: 28,
+    marginRight: sizes.control - spacing.sm,
+  },
+  more: {position: 'absolute', right: spacing.xs, bottom: spacing.sm},
+});
+
+export default ServerCard;

@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import {useApplication} from '../../context/ApplicationContext';
+import {useTheme} from '../../context/ThemeContext';
+import {radii, spacing} from '../../theme';
+import describeError from '../../utils/describeError';
+import CountdownRing from './CountdownRing';
+
+const MIN_STACKED_HEIGHT = 360;
+const RING_SIZES = {stacked: 168, inline: 88};
+
+const ReconnectPanel = ({talk}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {sessions} = useApplication().client;
+  const [isStacked, setIsStacked] = useState(true);
+  const {serverId, nextRetryAtMs, retryDelayMs, error} = talk.session;
+  const align = isStacked ? 'center' : 'left';
+
+  return (
+    <View
+      onLayout={event =>
+        setIsStacked(event.nativeEvent.layout.height >= MIN_STACKED_HEIGHT)
+      }
+      style={[styles.panel, {backgroundColor: colors.warningTint}]}>
+      <View style={[styles.status, !isStacked && styles.inline]}>
+        <CountdownRing
+          size={isStacked ? RING_SIZES.stacked : RING_SIZES.inline}
+          seconds={talk.secondsToRetry}
+          endTimeMs={nextRetryAtMs}
+          durationMs={retryDelayMs}
+        />
+        <View style={styles.words}>
+          <AppText variant="title" color="warning" align={align} maxScale={1}>
+            {talk.headline}
+          </AppText>
+          <AppText align={align} maxScale={1.2}>
+            {talk.hint}
+          </AppText>
+          {error && (
+            <AppText
+              variant="caption"
+              color="warning"
+              align={align}
+              maxScale={1.2}
+              numberOfLines={3}>
+              {describeError(error, t)}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <Button
+        variant="warning"
+        size="rideControl"
+        label={t('talk.retryNow')}
+        disabled={nextRetryAtMs === null}
+        onPress={() => sessions.retryNow(serverId)}
+        style={styles.button}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.panel,
+    overflow: 'hidden',
+  },
+  status: {alignItems: 'center', gap: spacing.lg},
+  inline: {flexDirection: 'row'},
+  words: {flexShrink: 1, gap: spacing.xs},
+  button: {minWidth: 220},
+});
+
+export default ReconnectPanel;

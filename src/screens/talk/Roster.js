@@ -1,0 +1,128 @@
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import Pill from '../../components/Pill';
+import Touchable from '../../components/Touchable';
+import {useApplication} from '../../context/ApplicationContext';
+import {useSheet} from '../../context/SheetContext';
+import {useIsSpeaking, useSession} from '../../hooks/useSessions';
+import useUserPref from '../../hooks/useUserPref';
+import {sizes, spacing} from '../../theme';
+import {getChannelUsers} from '../channels/buildChannelRows';
+import UserSheet from '../channels/UserSheet';
+
+const RIDER_WIDTH = 80;
+const RIDER_EVENTS = {
+  lost: {tone: 'warning', icon: 'account-alert', key: 'talk.riderLost'},
+  back: {tone: 'success', icon: 'account-check', key: 'talk.riderBack'},
+};
+
+const Rider = memo(({serverId, user, isCompact}) => {
+  const {showSheet} = useSheet();
+  const isSpeaking = useIsSpeaking(serverId, user.session);
+  const {muted} = useUserPref(serverId, user.name);
+  const idleColor = muted ? 'danger' : 'text';
+  return (
+    <Touchable
+      onPress={() => showSheet(<UserSheet serverId={serverId} user={user} />)}
+      style={styles.rider}>
+      <Avatar
+        name={user.name}
+        size={isCompact ? 40 : 58}
+        isSpeaking={isSpeaking}
+      />
+      <AppText
+        variant="secondaryStrong"
+        color={isSpeaking ? 'success' : idleColor}
+        maxScale={1.2}
+        numberOfLines={1}
+        style={muted && styles.mutedName}>
+        {user.name}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const RiderEvent = () => {
+  const {t} = useTranslation();
+  const {call} = useApplication().client;
+  const event = useStore(call.store, state => state.riderEvent);
+  if (!event) {
+    return null;
+  }
+  const {key, ...appearance} = RIDER_EVENTS[event.type];
+  return (
+    <Pill
+      {...appearance}
+      label={t(key, {name: event.name})}
+      style={styles.event}
+    />
+  );
+};
+
+/** The other riders in the channel, and who last dropped out or returned. */
+const Roster = ({serverId, isCompact}) => {
+  const {t} = useTranslation();
+  const {users, channelId, ownSession, isStale} =
+    useSession(serverId, session => ({
+      users: session.users,
+      channelId: session.channelId,
+      ownSession: session.ownSession,
+      isStale: session.state !== 'connected',
+    })) ?? {};
+  const riders = useMemo(
+    () =>
+      (users ? getChannelUsers(users, channelId) : []).filter(
+        user => user.session !== ownSession,
+      ),
+    [channelId, ownSession, users],
+  );
+
+  return (
+    <View style={isStale && styles.stale}>
+      {riders.length > 0 && (
+        <FlatList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          data={riders}
+          keyExtractor={user => String(user.session)}
+          windowSize={3}
+          contentContainerStyle={styles.list}
+          renderItem={({item}) => (
+            <Rider serverId={serverId} user={item} isCompact={isCompact} />
+          )}
+        />
+      )}
+      {riders.length === 0 && !isStale && (
+        <AppText
+          color="secondaryText"
+          align="center"
+          maxScale={1.3}
+          style={styles.alone}>
+          {t('talk.alone')}
+        </AppText>
+      )}
+      <RiderEvent />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 1, justifyContent: 'space-evenly'},
+  rider: {
+    width: RIDER_WIDTH,
+    minHeight: sizes.rideControl,
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingTop: spacing.sm,
+  },
+  mutedName: {textDecorationLine: 'line-through'},
+  stale: {opacity: 0.5},
+  alone: {paddingVertical: spacing.md},
+  event: {alignSelf: 'center', marginTop: spacing.xs},
+});
+
+export default Roster;

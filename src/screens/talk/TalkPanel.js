@@ -1,0 +1,56 @@
+import {StyleSheet} from 'react-native';
+import {moderateScale} from 'react-native-size-matters';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import {useTheme} from '../../context/ThemeContext';
+import {radii, spacing, tones} from '../../theme';
+import TalkButton from './TalkButton';
+
+const ICON_SIZE = moderateScale(88);
+const LONG_HEADLINE_LENGTH = 12;
+
+/** The talk key and the state in one: colour, icon and word together. */
+const TalkPanel = ({talk}) => {
+  const {colors} = useTheme();
+  const {foreground, background} = tones[talk.tone];
+  const isFilled = talk.tone === 'primary' || talk.tone === 'transmitting';
+  const colorStyle = {
+    backgroundColor: colors[background],
+    borderColor: colors[isFilled ? background : foreground],
+  };
+  const headline =
+    talk.status === 'receiving' ? talk.speakerNames.join(', ') : talk.headline;
+  return (
+    <TalkButton testID="talk-panel" style={[styles.panel, colorStyle]}>
+      <Icon name={talk.icon} size={ICON_SIZE} color={foreground} />
+      <AppText
+        variant={headline.length > LONG_HEADLINE_LENGTH ? 'title' : 'display'}
+        color={foreground}
+        align="center"
+        numberOfLines={2}>
+        {headline}
+      </AppText>
+      <AppText
+        variant="cardTitle"
+        color={isFilled ? foreground : 'text'}
+        align="center"
+        maxScale={1.2}>
+        {talk.hint}
+      </AppText>
+    </TalkButton>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.panel,
+    borderWidth: 2,
+  },
+});
+
+export default TalkPanel;

@@ -1,0 +1,106 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import Screen from '../../components/Screen';
+import SessionPill from '../../components/SessionPill';
+import {useTheme} from '../../context/ThemeContext';
+import {spacing} from '../../theme';
+import DegradedStagesBanner from '../audio/DegradedStagesBanner';
+import CallBanners from './CallBanners';
+import CallControls from './CallControls';
+import MicrophoneStatus from './MicrophoneStatus';
+import ReconnectPanel from './ReconnectPanel';
+import Roster from './Roster';
+import TalkPanel from './TalkPanel';
+import TalkTargets from './TalkTargets';
+import useTalk from './useTalk';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+const TalkScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {isWide} = useTheme();
+  const {width, height} = useWindowDimensions();
+  const talk = useTalk();
+  const {session} = talk;
+  const isEnded = session === null;
+  const isLinkUp = session?.state === 'connected';
+
+  useEffect(() => {
+    if (isEnded) {
+      navigation.popTo('Tabs');
+    }
+  }, [isEnded, navigation]);
+
+  const panel = isLinkUp ? (
+    <TalkPanel talk={talk} />
+  ) : (
+    session && <ReconnectPanel talk={talk} />
+  );
+  const context = (
+    <>
+      <CallBanners />
+      <DegradedStagesBanner />
+      <Roster
+        serverId={session?.serverId}
+        isCompact={height < COMPACT_WINDOW_HEIGHT}
+      />
+      <TalkTargets />
+    </>
+  );
+  const controls = (
+    <>
+      {isLinkUp && (
+        <MicrophoneStatus isTransmitting={talk.status === 'transmitting'} />
+      )}
+      <CallControls />
+    </>
+  );
+
+  return (
+    <Screen
+      title={talk.channelName ?? t('talk.title')}
+      backIcon="chevron-down"
+      headerRight={<SessionPill serverId={session?.serverId} />}
+      isScrollable={false}
+      isFullWidth>
+      {isWide && width > height ? (
+        <View style={[styles.layout, styles.landscape]}>
+          <View style={styles.side}>
+            <ScrollView contentContainerStyle={styles.context}>
+              {context}
+            </ScrollView>
+            {controls}
+          </View>
+          <View style={styles.panel}>{panel}</View>
+        </View>
+      ) : (
+        <View style={styles.layout}>
+          <ScrollView style={styles.top} contentContainerStyle={styles.context}>
+            {context}
+          </ScrollView>
+          <View style={[styles.panel, styles.portraitPanel]}>{panel}</View>
+          {controls}
+        </View>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  layout: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  landscape: {flexDirection: 'row', gap: spacing.lg},
+  side: {flex: 1, gap: spacing.sm},
+  // The panel never scrolls, so a slipping glove cannot cancel the key.
+  top: {flexGrow: 0, flexShrink: 1},
+  context: {gap: spacing.sm},
+  panel: {flex: 1},
+  portraitPanel: {minHeight: 220},
+});
+
+export default TalkScreen;

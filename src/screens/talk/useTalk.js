@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useApplication} from '../../context/ApplicationContext';
+import useSecondsToRetry from '../../hooks/useSecondsToRetry';
+import {getTalkStatus} from '../../sessions/talkStatus';
+import {getTalkPresentation} from '../../utils/talkPresentation';
+
+/** Returns the talk status with its colour, icon and words. */
+export default function useTalk() {
+  const {t} = useTranslation();
+  const client = useApplication().client;
+  const engine = useStore(client.engine.store);
+  const audioSettings = useStore(client.storage.audioSettings.store);
+  const talkStatus = getTalkStatus({
+    sessions: useStore(client.sessions.store),
+    speaking: useStore(client.sessions.speakingStore),
+    call: useStore(client.call.store),
+    engine,
+  });
+  const secondsToRetry = useSecondsToRetry(talkStatus.session?.nextRetryAtMs);
+  const {isKeyed, isLatched} = engine;
+  return {
+    ...talkStatus,
+    ...getTalkPresentation(
+      {talkStatus, audioSettings, isKeyed, isLatched, secondsToRetry},
+      t,
+    ),
+    secondsToRetry,
+  };
+}
