@@ -46,7 +46,8 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: {es2022: true},
-  ignorePatterns: ['build/', 'coverage/'],
+  // The parser crashes on the Flow syntax of specs/, which codegen checks instead.
+  ignorePatterns: ['build/', 'coverage/', 'specs/'],
   rules: {
     'no-bitwise': 'off',
     'react/react-in-jsx-scope': 'off',
@@ -88,6 +89,9 @@ module.exports = {
       files: ['dev/**', 'bench/**', 'scripts/**', '__tests__/**'],
       env: {node: true, browser: true},
     },
-    {files: ['*.mjs'], parserOptions: {sourceType: 'module'}},
+    {
+      files: ['*.mjs'],
+      parserOptions: {ecmaVersion: 2022, sourceType: 'module'},
+    },
   ],
 };

@@ -43,6 +43,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreens.js'],
       testMatch: matchTestsIn(SCREEN_DIRECTORIES),
     },
     {

@@ -1,0 +1,83 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {buildPreview, launchBrowser, openPreview} from '../browser/openPreview';
+
+const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+const ANIMATION_SETTLE_MS = 600;
+
+const {values: options} = parseArgs({
+  options: {
+    filter: {type: 'string', default: ''},
+    sizes: {type: 'string', default: '360x640,390x844,844x390,820x1180'},
+    themes: {type: 'string', default: 'dark,light'},
+    'font-scale': {type: 'string', default: '1'},
+    'pixel-ratio': {type: 'string', default: '1'},
+    'output-directory': {type: 'string', default: 'build/screenshots'},
+  },
+});
+
+function loadScenes(filterPattern) {
+  return fs
+    .readdirSync(SCENE_DIRECTORY)
+    .flatMap(fileName =>
+      Object.entries(require(path.join(SCENE_DIRECTORY, fileName)).default).map(
+        ([name, showScene]) => ({
+          name: `${path.parse(fileName).name}/${name}`,
+          showScene,
+        }),
+      ),
+    )
+    .filter(scene => filterPattern.test(scene.name));
+}
+
+/** Sets the scene up once for each size, and switches the system theme on the open page. */
+async function captureScene(browser, url, {name, showScene}, size) {
+  const [width, height] = size.split('x').map(Number);
+  const themes = options.themes.split(',');
+  const preview = await openPreview(browser, url, {
+    width,
+    height,
+    theme: themes[0],
+    deviceScaleFactor: Number(options['pixel-ratio']),
+    parameters: {fontScale: options['font-scale']},
+  });
+  try {
+    await showScene(preview);
+    for (const theme of themes) {
+      await preview.page.emulateMedia({colorScheme: theme});
+      await preview.page.waitForTimeout(ANIMATION_SETTLE_MS);
+      const fileName = `${name.replace('/', '-')}-${size}-${theme}.png`;
+      await preview.page.screenshot({
+        path: path.join(options['output-directory'], fileName),
+      });
+    }
+    if (preview.pageErrors.length > 0) {
+      throw preview.pageErrors[0];
+    }
+  } finally {
+    await preview.page.close();
+  }
+}
+
+async function captureScenes() {
+  const scenes = loadScenes(new RegExp(options.filter));
+  if (scenes.length === 0) {
+    throw new Error(`No scene matches --filter "${options.filter}"`);
+  }
+  const site = await buildPreview();
+  const browser = await launchBrowser();
+  for (const scene of scenes) {
+    for (const size of options.sizes.split(',')) {
+      await captureScene(browser, site.url, scene, size).catch(error => {
+        console.error(`${scene.name} at ${size} failed: ${error.message}`);
+        process.exitCode = 1;
+      });
+    }
+  }
+  await browser.close();
+  site.close();
+  console.log(`${scenes.length} scenes are in ${options['output-directory']}`);
+}
+
+captureScenes();

@@ -1,0 +1,69 @@
+import {ALPINE_HOST, LARGE_HOST} from '../../fakeMumble';
+import {VAN} from './servers';
+
+export async function joinSundayRide(preview) {
+  await preview.evaluate(({services: {permissions, audioSession}, ride}) => {
+    permissions.setStatus('notifications', 'granted');
+    permissions.setStatus('backgroundAudio', 'granted');
+    audioSession.connectHeadset();
+    return ride.permissions.refresh();
+  });
+  return preview.connect({channelPath: ['Sunday ride']});
+}
+
+export const letAnaSpeak = preview =>
+  preview.evaluate(
+    ({controls}, host) => controls.fakeMumble.speak(host, 'Ana', 8000),
+    ALPINE_HOST,
+  );
+
+export const denyMicrophone = preview =>
+  preview.evaluate(({services}) =>
+    services.permissions.setStatus('microphone', 'blocked'),
+  );
+
+export default {
+  'not-connected': preview => preview.press('Channels'),
+  async tree(preview) {
+    const serverId = await joinSundayRide(preview);
+    await preview.connect(VAN);
+    await preview.evaluate(async ({client: {sessions}}, id) => {
+      sessions.setActiveServer(id);
+      await sessions.setUserPref(id, 'Jonas', {volumePct: 150});
+      await sessions.setUserPref(id, 'Mara', {muted: true});
+    }, serverId);
+    await letAnaSpeak(preview);
+  },
+  async 'listen-only'(preview) {
+    await denyMicrophone(preview);
+    await preview.connect();
+  },
+  large: preview => preview.connect({label: 'Rally', host: LARGE_HOST}),
+  async user(preview) {
+    await joinSundayRide(preview);
+    await preview.press('Jonas');
+  },
+  async details(preview) {
+    await joinSundayRide(preview);
+    await preview.press('More for Sunday ride');
+  },
+  async password(preview) {
+    await preview.connect();
+    await preview.press('Marshals');
+    await preview.waitForText('Marshals is locked');
+  },
+  async unreachable(preview) {
+    await preview.evaluate(({controls}) =>
+      controls.fakeMumble.setUnreachable(null, true),
+    );
+    await preview.connect();
+    await preview.press('Channels');
+  },
+  async kicked(preview) {
+    await preview.connect();
+    await preview.evaluate(({controls}) =>
+      controls.fakeMumble.kick(null, 'Wrong group'),
+    );
+    await preview.waitForText('Wrong group');
+  },
+};

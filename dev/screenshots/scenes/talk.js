@@ -1,0 +1,51 @@
+import {ALPINE_HOST} from '../../fakeMumble';
+import {denyMicrophone, joinSundayRide, letAnaSpeak} from './channels';
+import {VAN} from './servers';
+
+async function openTalkScreen(preview) {
+  await joinSundayRide(preview);
+  await preview.navigate('Talk');
+}
+
+export default {
+  ready: openTalkScreen,
+  async 'on-air'(preview) {
+    await openTalkScreen(preview);
+    await preview.page.getByTestId('talk-panel').hover();
+    await preview.page.mouse.down();
+    await preview.waitForText('Release to stop');
+  },
+  async listening(preview) {
+    await openTalkScreen(preview);
+    await letAnaSpeak(preview);
+  },
+  async muted(preview) {
+    await openTalkScreen(preview);
+    await preview.press('Mute');
+  },
+  async reconnecting(preview) {
+    await openTalkScreen(preview);
+    await preview.evaluate(({controls, services}) => {
+      controls.fakeMumble.setOnline(false);
+      services.networkStatus.setStatus({isConnected: false});
+    });
+    await preview.page.getByLabel('Retry in 8 s').waitFor();
+  },
+  async 'two-servers'(preview) {
+    await openTalkScreen(preview);
+    await preview.connect(VAN);
+    await preview.evaluate(
+      ({controls}, host) => controls.fakeMumble.removeRider(host, 'Rui'),
+      ALPINE_HOST,
+    );
+    await preview.waitForText('Rui dropped out');
+  },
+  async 'listen-only'(preview) {
+    await denyMicrophone(preview);
+    await openTalkScreen(preview);
+  },
+  async disconnect(preview) {
+    await openTalkScreen(preview);
+    await preview.press('Disconnect');
+  },
+};
