@@ -1,3 +1,4 @@
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {addListeners, watchStores} from './subscriptions';
 
 /** Neither platform promises to report the end of an interruption, so audio is reclaimed at this interval. */
@@ -13,6 +14,7 @@ export function createAudioFocus({
   routes,
   learning,
 }) {
+  const enqueueTask = createTaskQueue();
   /** `{needsMicrophone}` while the engine holds a device, else null. */
   let demand = null;
   let activeMixing = null;
@@ -26,27 +28,29 @@ export function createAudioFocus({
     return audioSettings.store.getState().mixWithOthers && !needsMediaButtons;
   }
 
-  async function activateSession() {
+  async function applyDemand() {
+    if (demand) {
+      await audioSession.activate({...demand, mixWithOthers: activeMixing});
+      await routes.handleSessionActivated();
+    } else {
+      routes.handleSessionDeactivated();
+      await audioSession.deactivate();
+    }
+  }
+
+  function synchronizeSession() {
     activeMixing = isMixingAllowed();
-    await audioSession.activate({...demand, mixWithOthers: activeMixing});
-    await routes.handleSessionActivated();
+    return enqueueTask(applyDemand);
   }
 
-  async function beforeStart({capture}) {
-    demand = {needsMicrophone: capture};
-    await activateSession();
-  }
-
-  async function afterStop() {
-    demand = null;
-    routes.handleSessionDeactivated();
-    await audioSession.deactivate();
+  function setDemand(nextDemand) {
+    demand = nextDemand;
+    return synchronizeSession();
   }
 
   function beginInterruption() {
     routes.store.setState({isInterrupted: true});
     routes.handleSessionDeactivated();
-    engine.releaseAllKeys();
     engine.setSuspended(true);
   }
 
@@ -56,7 +60,7 @@ export function createAudioFocus({
     }
     try {
       if (demand) {
-        await activateSession();
+        await synchronizeSession();
       }
     } catch {
       // The interrupting app still holds the session; the recovery interval tries again.
@@ -78,12 +82,15 @@ export function createAudioFocus({
   function applyMixingChange() {
     if (demand && !isInterrupted() && activeMixing !== isMixingAllowed()) {
       // A refusal means that another app took the session.
-      activateSession().catch(beginInterruption);
+      synchronizeSession().catch(beginInterruption);
     }
   }
 
   function watch() {
-    engine.setDeviceGuard({beforeStart, afterStop});
+    engine.setDeviceGuard({
+      beforeStart: ({capture}) => setDemand({needsMicrophone: capture}),
+      afterStop: () => setDemand(null),
+    });
     return [
       addListeners(audioSession, {
         interruption: event =>

@@ -105,6 +105,9 @@ export function createRoutes({
     settledRoute = null;
     cancelCue?.();
     clearRequest();
+    if (!call.store.getState().isActive) {
+      store.setState({isHeadsetLost: false});
+    }
     applyRoutes(store.getState());
   }
 
@@ -123,7 +126,6 @@ export function createRoutes({
       call.store.subscribe((state, previous) => {
         if (previous.isActive && !state.isActive) {
           selectedRouteId = null;
-          store.setState({isHeadsetLost: false});
         }
       }),
       handleSessionDeactivated,

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Screen from '../../components/Screen';
+import RemotesSection from '../device/RemotesSection';
 import RoutePicker from '../device/RoutePicker';
 import RoutePill from '../device/RoutePill';
 import AudioSwitches from './AudioSwitches';
@@ -21,6 +22,7 @@ const AudioScreen = () => {
       <ProfileSection />
       <SoundCheck />
       <RoutePicker />
+      <RemotesSection />
       <AudioSwitches />
       <AudioTools />
     </Screen>

@@ -12,9 +12,15 @@ const DegradedStagesBanner = () => {
     engine.store,
     state => state.isDenoiserFailed,
   );
+  const isSlowMode = useStore(engine.store, state => state.isSlowMode);
   const stages = disabledStages
     .map(stage => t(`audio.degraded.stages.${stage}`))
     .join(', ');
+
+  const restoreStages = () => {
+    engine.setSlowMode(false);
+    engine.restoreStages();
+  };
 
   return (
     <>
@@ -28,11 +34,15 @@ const DegradedStagesBanner = () => {
       {disabledStages.length > 0 && (
         <Banner
           icon="speedometer-slow"
-          title={t('audio.degraded.title')}
+          title={t(
+            isSlowMode
+              ? 'audio.degraded.slowModeTitle'
+              : 'audio.degraded.title',
+          )}
           message={t('audio.degraded.message', {stages})}
           action={{
             label: t('audio.degraded.restore'),
-            onPress: () => engine.restoreStages(),
+            onPress: restoreStages,
           }}
         />
       )}

@@ -2,14 +2,10 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import ChoiceTiles from '../../components/ChoiceTiles';
 import Section from '../../components/Section';
+import {MODE_ICONS} from '../../utils/talkPresentation';
 import MicrophoneCard from './MicrophoneCard';
 import useAudioSetting from './useAudioSetting';
 
-const MODE_ICONS = {
-  ptt: 'gesture-tap',
-  vad: 'account-voice',
-  open: 'microphone',
-};
 const KEY_STYLES = ['hold', 'toggle'];
 
 const TransmitSection = () => {

@@ -4,6 +4,7 @@ import {BLOCK_MS} from '../../../audio/constants';
 import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import Screen from '../../../components/Screen';
+import {useApplication} from '../../../context/ApplicationContext';
 import PermissionBanner from '../../device/PermissionBanner';
 import DegradedStagesBanner from '../DegradedStagesBanner';
 import RecorderRow from '../RecorderRow';
@@ -36,18 +37,25 @@ const BlockTimePill = ({diagnostics}) => {
 const DiagnosticsScreen = () => {
   const {t} = useTranslation();
   const diagnostics = useDiagnosticsStore();
+  const {engine} = useApplication().client;
+  // The slow mode switch is at the end of the screen, so its result is pinned below it.
+  const isBannerPinned = useStore(
+    engine.store,
+    state => state.isSlowMode && state.disabledStages.length > 0,
+  );
   useAudioHold();
 
   return (
     <Screen
       title={t('audio.diagnostics.title')}
+      footer={isBannerPinned && <DegradedStagesBanner />}
       headerRight={<BlockTimePill diagnostics={diagnostics} />}>
       <PermissionBanner
         name="microphone"
         title={t('audio.microphone.permissionTitle')}
         message={t('audio.microphone.permissionMessage')}
       />
-      <DegradedStagesBanner />
+      {!isBannerPinned && <DegradedStagesBanner />}
       <SpectrumCard diagnostics={diagnostics} />
       <StagesCard diagnostics={diagnostics} />
       <SoundLogSection diagnostics={diagnostics} />

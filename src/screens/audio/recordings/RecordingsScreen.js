@@ -38,13 +38,14 @@ const RecordingsScreen = () => {
   return (
     <Screen title={t('audio.recorder.title')}>
       <RecorderCard />
-      {newestFirst.length === 0 ? (
+      {items.length === 0 && (
         <EmptyState
           icon="waveform"
           title={t('audio.recordings.emptyTitle')}
           message={t('audio.recordings.emptyMessage')}
         />
-      ) : (
+      )}
+      {newestFirst.length > 0 && (
         <Section
           title={t('audio.recordings.title')}
           note={t('audio.recordings.note')}>
