@@ -21,6 +21,17 @@ struct Binding {
   }
 };
 
+/** process.exit() skips finalizers but frees OpenSSL's state, so worker threads must stop first. */
+struct BindingRegistry {
+  ~BindingRegistry() {
+    for (const auto& binding : bindings) {
+      binding->core.reset();
+    }
+  }
+
+  std::vector<std::shared_ptr<Binding>> bindings;
+} registry;
+
 void setEventListener(const std::shared_ptr<Binding>& binding, const Napi::CallbackInfo& call) {
   if (binding->listener != nullptr) {
     throw Napi::Error::New(call.Env(),
@@ -55,7 +66,7 @@ Napi::Function bindMethod(Napi::Env env, const std::shared_ptr<Binding>& binding
 
 Napi::Value createBinding(const Napi::CallbackInfo& call) {
   const Napi::Env env = call.Env();
-  const auto binding = std::make_shared<Binding>();
+  const auto binding = registry.bindings.emplace_back(std::make_shared<Binding>());
   auto object = Napi::Object::New(env);
   const auto addMethod = [&](const char* name, auto method) {
     object.Set(name, bindMethod(env, binding, method));

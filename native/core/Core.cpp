@@ -1,5 +1,7 @@
 #include "core/Core.h"
 
+#include <openssl/crypto.h>
+
 #include "core/Clock.h"
 #include "crypto/Certificates.h"
 #include "crypto/Pkcs12.h"
@@ -52,7 +54,10 @@ Codec& findCodec(std::map<int, Codec>& codecs, int id) {
 
 }  // namespace
 
-Core::Core() : timer_([this] { events_.push({kTimerOperationId, "timer", {}, {}}); }) {}
+Core::Core() : timer_([this] { events_.push({kTimerOperationId, "timer", {}, {}}); }) {
+  // iOS ends an app with exit(), where OpenSSL would free state that worker threads still use.
+  OPENSSL_init_crypto(OPENSSL_INIT_NO_ATEXIT, nullptr);
+}
 
 Core::~Core() {
   events_.setListener(nullptr);

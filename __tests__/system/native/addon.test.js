@@ -64,6 +64,17 @@ test('lets the process exit once its socket and timer are closed', async () => {
   expect(output).toBe('closed');
 });
 
+test('survives process.exit while worker threads use OpenSSL', async () => {
+  const output = await runScript(`
+    for (let index = 0; index < 4; index++) {
+      services.certificates.generate('Ana');
+    }
+    console.log('exiting');
+    process.exit(0);`);
+
+  expect(output).toBe('exiting');
+});
+
 test('releases every descriptor of 100 connections', async () => {
   const peers = await createLoopbackPeers(services);
   const countDescriptors = () => fs.readdirSync('/dev/fd').length;
