@@ -7,6 +7,7 @@ import {setFontScale} from './browser/setFontScale';
 import {connectToServer} from './connectToServer';
 import {createStandInServices} from './createStandInServices';
 import {loadBrowserDenoiser} from './denoiser/browserDenoiser';
+import {createBridgeServices} from './live/createBridgeServices';
 import DevPanel from './panel/DevPanel';
 import './preview.css';
 import {createBrowserAudioDevice} from './standIns/browserAudioDevice';
@@ -23,6 +24,8 @@ async function startPreview(parameters) {
     scheduler: createTimerScheduler(),
     audioDevice: createBrowserAudioDevice(),
     loadDenoiser: loadBrowserDenoiser,
+    ...(parameters.has('bridge') &&
+      createBridgeServices({port: parameters.get('bridge')})),
   });
   const application = createApplication(services);
   const navigationRef = createNavigationContainerRef();

@@ -24,7 +24,7 @@ body,
 #app {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
 }
 #app {
   display: flex;

@@ -37,8 +37,8 @@ const Touchable = ({style, disabled, onPressIn, onPressOut, ...props}) => {
         showPress(false);
       }}
       style={[
-        style,
         isPressed && styles.pressed,
+        style,
         disabled && styles.disabled,
         scaleStyle,
       ]}

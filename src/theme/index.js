@@ -65,7 +65,6 @@ export const avatarColors = [
   '#54707d',
   '#3565c9',
   '#8a6516',
-  '#47743a',
   '#a14d4d',
 ];
 

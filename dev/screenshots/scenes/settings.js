@@ -5,10 +5,10 @@ export default {
   licences: preview => preview.navigate('Licences'),
   async recovery(preview) {
     await preview.connect();
-    // The user list is not iterable, so the next render throws.
-    await preview.evaluate(({client: {sessions}}) =>
-      sessions.store.setState(({items}) => ({
-        items: items.map(item => ({...item, users: {}})),
+    // A label that is not text makes the next render throw.
+    await preview.evaluate(({client: {storage}}) =>
+      storage.servers.store.setState(({items}) => ({
+        items: items.map(item => ({...item, label: {}})),
       })),
     );
     await preview.waitForText('This screen stopped');

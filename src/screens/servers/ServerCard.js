@@ -24,6 +24,7 @@ const STATE_BADGES = {
   connecting: {tone: 'warning', icon: 'sync'},
   reconnecting: {tone: 'warning', icon: 'sync'},
   connected: {tone: 'success', icon: 'check-circle'},
+  untrusted: {tone: 'warning', icon: 'shield-key'},
   failed: {tone: 'danger', icon: 'alert-circle'},
 };
 
@@ -44,7 +45,8 @@ const ServerCard = ({server}) => {
   })) ?? {};
   const seconds = useSecondsToRetry(nextRetryAtMs);
   const name = getServerName(server);
-  const badge = STATE_BADGES[state];
+  const badgeKey = error?.code === 'certificateUntrusted' ? 'untrusted' : state;
+  const badge = STATE_BADGES[badgeKey];
   const showActions = () => showSheet(<ServerSheet serverId={server.id} />);
 
   return (
@@ -78,17 +80,20 @@ const ServerCard = ({server}) => {
               {...badge}
               label={
                 seconds === null
-                  ? t(`servers.state.${state}`)
+                  ? t(`servers.state.${badgeKey}`)
                   : t('talk.retryIn', {seconds})
               }
             />
           </View>
-          {error && state !== 'connected' && (
-            <AppText variant="secondary" color={badge.tone}>
-              {describeError(error, t)}
-            </AppText>
-          )}
           <View style={styles.facts}>
+            {error && state !== 'connected' && (
+              <AppText
+                variant="secondary"
+                color={badge.tone}
+                style={styles.error}>
+                {describeError(error, t)}
+              </AppText>
+            )}
             <ServerFacts server={server} state={state} />
           </View>
         </Card>
@@ -110,10 +115,12 @@ const styles = StyleSheet.create({
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     gap: spacing.sm,
     minHeight: 28,
     marginRight: sizes.control - spacing.sm,
   },
+  error: {width: '100%'},
   more: {position: 'absolute', right: spacing.xs, bottom: spacing.sm},
 });
 

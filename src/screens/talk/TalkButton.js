@@ -1,4 +1,5 @@
 import {useEffect, useId} from 'react';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
@@ -8,7 +9,7 @@ const PRESS_RETENTION = {top: 200, bottom: 200, left: 200, right: 200};
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
 /** The talk key. With an open microphone there is nothing to key, so it mutes and unmutes. */
-const TalkButton = props => {
+const TalkButton = ({style, ...props}) => {
   const {engine, call, storage} = useApplication().client;
   const {mode, pttStyle} = useStore(storage.audioSettings.store);
   const source = `screen${useId()}`;
@@ -20,6 +21,7 @@ const TalkButton = props => {
     return (
       <Touchable
         {...props}
+        style={[styles.undimmed, style]}
         onPress={() => call.setMuted(!call.store.getState().isMuted)}
       />
     );
@@ -27,6 +29,7 @@ const TalkButton = props => {
   return (
     <Touchable
       {...props}
+      style={[styles.undimmed, style]}
       pressRetentionOffset={PRESS_RETENTION}
       onPressIn={() => engine.pressKey(source, pttStyle)}
       onPressOut={() => engine.releaseKey(source)}
@@ -36,5 +39,8 @@ const TalkButton = props => {
     />
   );
 };
+
+// Its colour is the state, so a press must not dim it.
+const styles = StyleSheet.create({undimmed: {opacity: 1}});
 
 export default TalkButton;
