@@ -26,7 +26,7 @@ test.each([
     null,
   ],
 ])('%s', (_title, channelBefore, channelAfter, expectedId) => {
-  const keeper = new ChannelKeeper({savedPath: null, onPathChange: () => {}});
+  const keeper = new ChannelKeeper(() => {});
   keeper.track({channels: createChannels(channelBefore), channelId: 1});
 
   expect(keeper.findHomeId(createChannels(channelAfter))).toBe(expectedId);

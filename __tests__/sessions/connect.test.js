@@ -88,6 +88,16 @@ test('deleting a server disconnects it', async () => {
   expect(controls.getOpenSocketCount()).toBe(0);
 });
 
+test("editing the address does not carry the old server's channel over", async () => {
+  const {controls, serverId, settle, storage, getRideSession} =
+    await createIdleRider();
+  const certFingerprint = controls.getFingerprint(VAN_HOST);
+
+  await settle(storage.servers.update(serverId, {...VAN, certFingerprint}));
+
+  expect(getRideSession()).toMatchObject({state: 'connected', channelId: 0});
+});
+
 test('editing the label keeps the connection', async () => {
   const {controls, serverId, settle, storage} = await createIdleRider();
 

@@ -20,7 +20,13 @@ const getStatus = ({
   speaking = {},
   call = {},
   engine = {},
-}) => getTalkStatus({sessions: {items, talkServerIds}, speaking, call, engine});
+}) =>
+  getTalkStatus({
+    sessions: {items, talkServerIds},
+    speaking,
+    call: {microphone: 'granted', ...call},
+    engine,
+  });
 
 test.each([
   ['idle', {items: []}],

@@ -1,18 +1,6 @@
-import {createFakeDenoiser} from '../../dev/denoiser/fakeDenoiser';
-import {ALPINE_HOST, createFakeMumble} from '../../dev/fakeMumble';
-import {createFakeAppState} from '../../dev/standIns/fakeAppState';
-import {createFakeCertificates} from '../../dev/standIns/fakeCertificates';
-import {createFakePermissions} from '../../dev/standIns/fakePermissions';
-import {createManualNetworkStatus} from '../../dev/standIns/manualNetworkStatus';
+import {createStandInServices} from '../../dev/createStandInServices';
+import {ALPINE_HOST} from '../../dev/fakeMumble';
 import {createManualScheduler} from '../../dev/standIns/manualScheduler';
-import {createMemoryFiles} from '../../dev/standIns/memoryFiles';
-import {
-  createMemoryKeyValueStore,
-  createMemoryKeychain,
-} from '../../dev/standIns/memoryStores';
-import {createScheduledAudioDevice} from '../../dev/standIns/scheduledAudioDevice';
-import {createWasmCodec} from '../../dev/standIns/wasmCodec';
-import MumbleTransport from '../../src/mumble/MumbleTransport';
 import {createClient} from '../../src/sessions/createClient';
 
 /** Covers a login and a rejoin on the slowest fake server. */
@@ -28,24 +16,9 @@ export const createIdleAudioDevice = () => ({
   getQueuedBlockCount: () => Infinity,
 });
 
-/**
- * Starts a client on `services`, which must hold `scheduler`, `network`, `codec`
- * and `certificates`. The other services default to stand-ins.
- */
+/** Starts a client on stand-ins. `overrides` must hold `scheduler`, and may replace any service. */
 export async function startClient(overrides) {
-  const {scheduler, network} = overrides;
-  const services = {
-    createTransport: () => new MumbleTransport({network, scheduler}),
-    audioDevice: createScheduledAudioDevice({scheduler}),
-    loadDenoiser: async () => createFakeDenoiser(),
-    keyValueStore: createMemoryKeyValueStore(),
-    keychain: createMemoryKeychain(),
-    files: createMemoryFiles(),
-    networkStatus: createManualNetworkStatus(),
-    permissions: createFakePermissions({platform: 'android'}),
-    appState: createFakeAppState(),
-    ...overrides,
-  };
+  const {services, fakeMumble} = await createStandInServices(overrides);
   const client = createClient(services);
   await client.start();
   const cues = [];
@@ -55,24 +28,26 @@ export async function startClient(overrides) {
     client.sessions.store
       .getState()
       .items.find(item => item.serverId === serverId);
-  return {...client, client, services, cues, getSession};
+  return {
+    ...client,
+    client,
+    services,
+    controls: fakeMumble.controls,
+    cues,
+    getSession,
+  };
 }
 
 /**
  * A started client on fakeMumble, stand-ins and the manual scheduler. It has
  * the client's parts (`sessions`, `call`, `storage`, `engine`) as properties.
  */
-export async function createTestClient(serviceOverrides = {}) {
-  const scheduler = createManualScheduler();
-  const {network, controls} = createFakeMumble({scheduler});
-  const started = await startClient({
-    scheduler,
-    network,
-    codec: await createWasmCodec(),
-    certificates: createFakeCertificates(),
-    ...serviceOverrides,
-  });
-  const {sessions, storage, services} = started;
+export async function createTestClient({
+  scheduler = createManualScheduler(),
+  ...serviceOverrides
+} = {}) {
+  const started = await startClient({scheduler, ...serviceOverrides});
+  const {controls, sessions, storage, services} = started;
   const advance = durationMs => scheduler.advanceAsync(durationMs);
 
   /** Saves a server that is already trusted, Alpine Riders by default, and returns its id. */
@@ -89,7 +64,6 @@ export async function createTestClient(serviceOverrides = {}) {
   return {
     ...started,
     scheduler,
-    controls,
     advance,
     addServer,
 

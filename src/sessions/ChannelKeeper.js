@@ -9,13 +9,18 @@ const isSamePath = (first, second) =>
  * `{channels, channelId}` as `view`.
  */
 export default class ChannelKeeper {
-  constructor({savedPath, onPathChange}) {
+  constructor(onPathChange) {
     this.onPathChange = onPathChange;
-    this.home = savedPath && {path: savedPath, id: null, isTemporary: false};
+    this.home = null;
     this.linkPath = null;
     // While the rider is here after a failed rejoin, `home` is kept.
     this.fallbackChannelId = null;
     this.isHomeMissing = false;
+  }
+
+  /** Starts over from the stored `path` (null: none). An id from an earlier call may be another server's. */
+  restoreHome(path) {
+    this.home = path && {path, id: null, isTemporary: false};
   }
 
   /** Records the rider's current channel as the one to return to. */

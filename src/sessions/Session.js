@@ -35,12 +35,10 @@ export default class Session extends EventEmitter {
     this.hasLoggedIn = false;
     this.isSilenced = false;
     this.routeKey = null;
-    this.channelKeeper = new ChannelKeeper({
-      savedPath: this.getServer().lastChannelPath,
-      onPathChange: lastChannelPath =>
-        // If the write fails, only the next app start misses the channel.
-        storage.servers.update(serverId, {lastChannelPath}).catch(() => {}),
-    });
+    this.channelKeeper = new ChannelKeeper(lastChannelPath =>
+      // If the write fails, only the next call misses the channel.
+      storage.servers.update(serverId, {lastChannelPath}).catch(() => {}),
+    );
   }
 
   getServer() {
@@ -61,6 +59,7 @@ export default class Session extends EventEmitter {
   start() {
     this.closeLink();
     this.hasLoggedIn = false;
+    this.channelKeeper.restoreHome(this.getServer().lastChannelPath);
     this.routeKey = getRouteKey(this.storage, this.getServer());
     this.update({
       ...DISCONNECTED_FIELDS,

@@ -13,6 +13,7 @@ function getLinkQuality(snapshots) {
   return {
     maxBandwidth: Math.min(...limits),
     lossPercent: Math.max(...snapshots.map(item => item.lossPercent)),
+    isTunneled: snapshots.some(item => item.transport === 'tcp'),
   };
 }
 

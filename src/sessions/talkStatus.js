@@ -39,7 +39,7 @@ function getStatus({session, call, engine, speakerNames}) {
   if (!canBeHeard(session)) {
     return 'noSpeak';
   }
-  if (call.microphone === 'denied') {
+  if (call.microphone !== 'granted') {
     return 'listenOnly';
   }
   if (call.isMuted) {

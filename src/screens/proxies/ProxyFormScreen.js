@@ -1,8 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
+import useSavedPassword from '../../hooks/useSavedPassword';
 import ProxyForm from './ProxyForm';
 
 /** Loads the saved password before it shows the form. */
@@ -10,15 +11,8 @@ const ProxyFormScreen = ({route}) => {
   const {t} = useTranslation();
   const {proxies} = useApplication().client.storage;
   const [proxy] = useState(() => proxies.getById(route.params?.proxyId));
-  // undefined while loading, null if the keychain cannot be read.
-  const [password, setPassword] = useState(proxy?.hasPassword ? undefined : '');
+  const password = useSavedPassword(proxies, proxy);
   const title = t(proxy ? 'proxies.form.editTitle' : 'proxies.form.addTitle');
-
-  useEffect(() => {
-    if (proxy?.hasPassword) {
-      proxies.getPassword(proxy.id).then(setPassword, () => setPassword(null));
-    }
-  }, [proxies, proxy]);
 
   if (password === undefined) {
     return (
