@@ -45,7 +45,7 @@ export function measureFrequencyHz(samples) {
   return (crossings.length * 1000 * SAMPLES_PER_MS) / samples.length;
 }
 
-export const createTone = (durationS, levelDb = -20, frequencyHz = 400) =>
+export const createTone = (durationS, levelDb = -20, frequencyHz = 440) =>
   generateTone({durationS, levelDb, frequencyHz});
 
 /** Encodes `samples` as one transmission. */

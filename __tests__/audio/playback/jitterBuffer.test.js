@@ -192,7 +192,7 @@ describe('after a 3 s stall', () => {
     const {output} = play(arrivals, 4600);
 
     expect(measureFrequencyHz(sliceMs(output, 3600, 4600))).toBeCloseTo(
-      400,
+      440,
       -1,
     );
   });

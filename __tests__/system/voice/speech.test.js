@@ -1,4 +1,3 @@
-import {findDelayMs} from '../../../bench/voice/speechMeasures';
 import {readSpeechFixture} from '../../../dev/audio/speechFixture';
 import {
   concatenateSignals,
@@ -15,6 +14,7 @@ import {
   sliceMs,
 } from '../../support/audioEngine';
 import {connectHeadlessClient, waitUntil} from '../../support/headless';
+import {computeStoi, findDelayMs} from '../../support/speechMeasures';
 
 // 90 dB SPL at a microphone whose full scale is 120 dB SPL.
 const FAN_LEVEL_DB = -30;
@@ -43,7 +43,7 @@ const hasHeardTerminator = client =>
 
 async function sayWithKey(client) {
   client.engine.pressKey('test', 'hold');
-  await client.speak(speech);
+  await client.speak(concatenateSignals(generateSilence(0.1), speech));
   client.engine.releaseKey('test');
 }
 
@@ -58,9 +58,9 @@ test.each(['udp', 'tcp'])(
 
     for (const listener of [ana, rui]) {
       await waitUntil(() => hasHeardTerminator(listener));
-      expect(
-        measureAudibleMs(decodePackets(codec, listener.receivedPackets)),
-      ).toBeGreaterThan(0.9 * measureAudibleMs(speech));
+      const heard = decodePackets(codec, listener.receivedPackets);
+      const aligned = sliceMs(heard, findDelayMs(speech, heard), Infinity);
+      expect(computeStoi(speech, aligned)).toBeGreaterThan(0.85);
       // A loaded machine makes the jitter buffer play at up to double speed.
       await waitUntil(
         () =>

@@ -1,11 +1,11 @@
 import {BLOCKS_PER_SECOND} from '../constants';
 
-export const MIN_TARGET_MS = 60;
-export const MAX_BACKLOG_MS = 200;
+const MIN_TARGET_MS = 60;
+const MAX_BACKLOG_MS = 200;
 
 const MAX_TARGET_MS = 140;
 const TARGET_STEP_MS = 20;
-const TARGET_DECAY_MS_PER_BLOCK = 1 / BLOCKS_PER_SECOND;
+const TARGET_DECAY_MS_PER_BLOCK = 2 / BLOCKS_PER_SECOND;
 
 const DRIFT_WINDOW_BLOCKS = 2 * BLOCKS_PER_SECOND;
 const DRIFT_TOLERANCE_MS = 30;
@@ -29,6 +29,19 @@ export default class DelayController {
   startWindow() {
     this.windowBlockCount = 0;
     this.windowMinimumMs = Infinity;
+  }
+
+  /**
+   * Whether a transmission may start playing. Time alone does not suffice,
+   * since a burst of playback callbacks counts it too early.
+   */
+  isReady(waitedMs, backlogMs) {
+    const {targetMs} = this;
+    return (
+      (waitedMs >= targetMs && backlogMs >= targetMs - TARGET_STEP_MS) ||
+      waitedMs >= 2 * targetMs ||
+      backlogMs > MAX_BACKLOG_MS
+    );
   }
 
   /** Raises the target after a late packet, and returns whether it had room to rise. */

@@ -5,7 +5,7 @@ import {
   SAMPLES_PER_MS,
 } from '../constants';
 import {TimeStretchQueue} from '../timeStretch';
-import DelayController, {MAX_BACKLOG_MS} from './DelayController';
+import DelayController from './DelayController';
 import PacketQueue from './PacketQueue';
 
 // The transport gives up on a silent link within this time, so no stall is longer.
@@ -82,10 +82,7 @@ export default class JitterBuffer {
 
   waitForTarget() {
     this.waitedMs += BLOCK_MS;
-    if (
-      this.waitedMs < this.delay.targetMs &&
-      this.backlogMs <= MAX_BACKLOG_MS
-    ) {
+    if (!this.delay.isReady(this.waitedMs, this.backlogMs)) {
       return;
     }
     this.waitedMs = 0;

@@ -66,7 +66,7 @@ function correlate(first, second) {
   );
 }
 
-/** Scores `degraded` against `clean`, from 0 to 1. They must be aligned and equally long. */
+/** Scores `degraded` against `clean`, from 0 to 1. `degraded` must be aligned with `clean`, and at least as long. */
 export function computeStoi(clean, degraded) {
   const norms = splitFrames(clean).map(getNorm);
   const minNorm = Math.max(...norms) / 10 ** (DYNAMIC_RANGE_DB / 20);
