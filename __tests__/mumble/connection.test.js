@@ -197,6 +197,20 @@ describe('requests', () => {
     ).rejects.toMatchObject({code: 'timeout'});
   });
 
+  test('the late denial of a timed-out request does not fail the next one', async () => {
+    const client = await setup.connect({host: VAN_HOST});
+    controls.silenceLink();
+    await setup.settle(
+      client.admin.getBans().catch(error => error),
+      10000,
+    );
+
+    const join = client.transport.joinChannel(1);
+    controls.resumeLink();
+
+    await expect(setup.settle(join)).resolves.toBeUndefined();
+  });
+
   test('a pending request fails when the link drops', async () => {
     const client = await setup.connect();
     const join = client.transport.joinChannel(SUNDAY_RIDE_ID);

@@ -23,8 +23,15 @@ const DEFAULT_MAX_BANDWIDTH = 72000;
 const MAX_LOGIN_DURATION_MS = 60000;
 
 /**
- * One connection attempt to a Mumble server. docs/protocol.md lists the events and error codes.
- * Events: state, channels, users, speaking, voice, ping, config, reject.
+ * One connection attempt to a Mumble server. Events:
+ * - `state` `{state: 'connecting'|'connected'|'closed', ownSession, welcomeText, error}`. `closed`
+ *   is the last event. Its error is null after `disconnect()`; otherwise its code is the network's,
+ *   `linkSilent`, `loginTimeout`, `protocolError`, `rejected`, `kicked`, `banned` or `replaced`.
+ * - `channels` and `users`: a new Map by id or session, in which unchanged records keep their identity.
+ * - `voice` `{session, opusData, frameNumber, isTerminator, gain}` and `speaking` `{session, isSpeaking}`.
+ * - `ping` `{pingMs, transport: 'udp'|'tcp', lossPercent}`.
+ * - `config` `{maxBandwidth, isOpusEnabled}`.
+ * - `reject`: a `permissionDenied` error that belongs to no pending request.
  */
 export default class MumbleTransport extends EventEmitter {
   constructor({network, scheduler}) {

@@ -255,6 +255,22 @@ export function describeTransportContract(startEnvironment) {
       },
     );
 
+    test('loses no packet over a full cycle of the nonce byte', async () => {
+      const speaker = await connectOver('udp');
+      const listener = await connectOver('udp');
+      await waitUntil(() => listener.users.has(speaker.session));
+      const sent = [];
+
+      while (sent.length < 256) {
+        sent.push(
+          ...speaker.sendPackets(64, {byteCount: 1, firstIndex: sent.length}),
+        );
+        await waitUntil(() => listener.events.voice.length >= sent.length);
+      }
+
+      expect(listener.getReceivedPackets()).toEqual(sent);
+    });
+
     test('reaches a listener whose UDP works only towards the server', async () => {
       const network = filterUdp(environment.services.network, {
         blocksIncoming: true,

@@ -139,7 +139,7 @@ export default class ClientConnection {
     const packet = decodePacket(bytes, false);
     if (packet?.type === 'ping') {
       socket.sendToClient(this.crypt.encrypt(bytes));
-    } else {
+    } else if (packet) {
       this.handleVoice(packet, 'udp');
     }
     return true;

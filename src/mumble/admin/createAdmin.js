@@ -13,7 +13,10 @@ function createSerialRunner() {
   };
 }
 
-/** Server administration. Every operation returns a promise; docs/protocol.md lists the errors. */
+/**
+ * Server administration. Every operation returns a promise, which rejects with the code
+ * `permissionDenied`, `timeout`, `connectionLost`, `notFound`, `alreadyExists` or `invalidAddress`.
+ */
 export function createAdmin({requests, server}) {
   const dependencies = {requests, server, runSerially: createSerialRunner()};
   return {

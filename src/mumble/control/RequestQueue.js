@@ -92,6 +92,9 @@ export default class RequestQueue {
     this.control.sendPing(this.getPingCounters(), () => {
       if (this.attempt === attempt) {
         this.evaluateAttempt(request, attempt.replies);
+      } else {
+        // This attempt timed out, and what has arrived so far is its reply, not a later one's.
+        this.attempt?.replies.splice(0);
       }
     });
   }

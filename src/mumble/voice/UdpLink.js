@@ -2,6 +2,12 @@ import CryptState, {NONCE_LENGTH} from './CryptState';
 
 const RESYNC_INTERVAL_MS = 5000;
 
+// Server 1.5 takes a datagram that starts with byte 1 for a ping in its newer format, and then
+// drops the voice inside. That byte is the nonce's, so 1 nonce in 256 is spent on a packet of
+// an undefined type, which every server ignores.
+const AMBIGUOUS_NONCE_BYTE = 1;
+const FILLER_PACKET = new Uint8Array(32).fill(0xff);
+
 const isBlock = bytes => bytes?.length === NONCE_LENGTH;
 
 /**
@@ -43,9 +49,13 @@ export default class UdpLink {
   }
 
   send(packet) {
-    if (this.socket && this.crypt) {
-      this.socket.send(this.crypt.encrypt(packet));
+    if (!this.socket || !this.crypt) {
+      return;
     }
+    if (this.crypt.encryptNonce[0] + 1 === AMBIGUOUS_NONCE_BYTE) {
+      this.socket.send(this.crypt.encrypt(FILLER_PACKET));
+    }
+    this.socket.send(this.crypt.encrypt(packet));
   }
 
   /** CryptSetup carries the key, or the server's current nonce, or asks for ours when it is empty. */
