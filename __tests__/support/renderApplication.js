@@ -63,6 +63,13 @@ export async function renderApplication({services: overrides, prepare} = {}) {
     navigate: (name, params) =>
       act(async () => navigationRef.navigate(name, params)),
 
+    async addServer(fields) {
+      const server = await act(() =>
+        application.client.storage.servers.add({username: 'Sam', ...fields}),
+      );
+      return server.id;
+    },
+
     async connect(fields) {
       const serverId = await act(() => connectToServer(app, fields));
       await advance();

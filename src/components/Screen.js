@@ -9,6 +9,7 @@ import {
 import {useTheme} from '../context/ThemeContext';
 import useContentInsets from '../hooks/useContentInsets';
 import {sizes, spacing} from '../theme';
+import RecordingPill from '../screens/audio/RecordingPill';
 import Header from './Header';
 
 // On Android the activity shrinks the root view by the keyboard's height.
@@ -40,7 +41,12 @@ const Screen = ({
       style={[styles.fill, {backgroundColor: colors.background}]}>
       <Header
         title={title}
-        right={headerRight}
+        right={
+          <>
+            {isInTabs && <RecordingPill />}
+            {headerRight}
+          </>
+        }
         backIcon={backIcon}
         onBack={isInTabs ? undefined : () => navigation.goBack()}
       />

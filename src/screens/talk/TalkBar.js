@@ -29,8 +29,6 @@ const ActiveTalkBar = () => {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const talk = useTalk();
-  const {recorder} = useApplication().client;
-  const isRecording = useStore(recorder.store, state => state.isRecording);
   const server = useServer(talk.session?.serverId);
   // The button stays blue while others talk: the summary beside it turns green.
   const isReceiving = talk.status === 'receiving';
@@ -71,14 +69,6 @@ const ActiveTalkBar = () => {
               {talk.summary}
             </AppText>
           </View>
-          {isRecording && (
-            <Icon
-              name="record-circle"
-              size={20}
-              color="danger"
-              label={t('audio.recorder.pill')}
-            />
-          )}
         </Touchable>
         <TalkButton
           testID="talk-bar-button"
