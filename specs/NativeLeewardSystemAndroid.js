@@ -3,6 +3,13 @@
 import type {TurboModule} from 'react-native';
 import {TurboModuleRegistry} from 'react-native';
 
+export type RecordingCounts = {
+  /** Recordings from the voice-communication source. */
+  callCount: number,
+  /** Recordings from the voice-recognition source. */
+  recognitionCount: number,
+};
+
 export interface Spec extends TurboModule {
   /** The settingName is overlay, backgroundAudio or notifications. */
   +isSettingEnabled: (settingName: string) => Promise<boolean>;
@@ -10,6 +17,8 @@ export interface Spec extends TurboModule {
   +openSetting: (settingName: string) => Promise<void>;
   /** Null from Android 10, which has a resolver API, and without a network. */
   +getDnsServerAddress: () => Promise<?string>;
+  /** Counts the active recordings of all apps, this one included. */
+  +getRecordingCounts: () => Promise<RecordingCounts>;
   +setWakeLockHeld: (isHeld: boolean) => void;
 }
 

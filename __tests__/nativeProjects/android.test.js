@@ -167,3 +167,12 @@ test('the release build is never signed with the debug key', () => {
 test('the Play install referrer client is excluded', () => {
   expect(buildScript).toContain('exclude group: "com.android.installreferrer"');
 });
+
+test('other apps cannot send notification actions', () => {
+  expect(
+    findInManifest('activity', 'app.notifee.core.NotificationReceiverActivity'),
+  ).toMatchObject({
+    'android:exported': 'false',
+    'tools:replace': 'android:exported',
+  });
+});

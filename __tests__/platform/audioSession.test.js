@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {AudioManager} from 'react-native-audio-api';
+import {createManualScheduler} from '../../dev/standIns/manualScheduler';
 import NativeAudioSession from '../../specs/NativeLeewardAudioSession';
 import {createAudioSession} from '../../src/platform/audioSession';
 
@@ -14,11 +15,12 @@ jest.mock('../../specs/NativeLeewardAudioSession', () => ({
   onRoutesChanged: jest.fn(),
   onInterruption: jest.fn(),
 }));
+jest.mock('../../specs/NativeLeewardSystemAndroid', () => ({}));
 
 function createSession(platform) {
   jest.clearAllMocks();
   Platform.OS = platform;
-  const session = createAudioSession();
+  const session = createAudioSession({scheduler: createManualScheduler()});
   const events = [];
   session.on('routes', event => events.push(event));
   session.on('interruption', event => events.push(event));

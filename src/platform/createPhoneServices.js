@@ -65,7 +65,7 @@ export function createPhoneServices() {
       : createIosServices()),
     appState,
     audioDevice: createAudioDevice(),
-    audioSession: createAudioSession(),
+    audioSession: createAudioSession({scheduler}),
     clipboard,
     createTransport: () => new MumbleTransport({network, scheduler}),
     deviceInfo: {

@@ -80,6 +80,12 @@
       android:foregroundServiceType="microphone|mediaPlayback"
       android:stopWithTask="false" />
 
+    <!-- Exported, it would let any app send the notification's talk action. -->
+    <activity
+      android:name="app.notifee.core.NotificationReceiverActivity"
+      android:exported="false"
+      tools:replace="android:exported" />
+
     <!-- The app schedules no notifications. -->
     <receiver android:name="app.notifee.core.RebootBroadcastReceiver" tools:node="remove" />
     <receiver android:name="app.notifee.core.AlarmPermissionBroadcastReceiver" tools:node="remove" />
