@@ -13,6 +13,7 @@ export type WindowContent = {
   /** ARGB, as returned by processColor. */
   backgroundColor: number,
   textColor: number,
+  /** Whether the talk key is down or latched; voice activation does not count. */
   isTransmitting: boolean,
 };
 
