@@ -14,9 +14,9 @@ export const PERMISSION_SECTIONS = {
 };
 
 export const SCOPES = {
-  both: {appliesHere: true, appliesToSubchannels: true},
   here: {appliesHere: true, appliesToSubchannels: false},
   below: {appliesHere: false, appliesToSubchannels: true},
+  both: {appliesHere: true, appliesToSubchannels: true},
 };
 
 export function getScopeName({appliesHere, appliesToSubchannels}) {

@@ -5,7 +5,7 @@ export const DEFAULT_PORT = 64738;
 
 const MAX_PORT = 65535;
 const MAX_HOST_LENGTH = 253;
-const HOST_NAME_PATTERN = /^[\w-]+(\.[\w-]+)*\.?$/;
+const HOST_NAME_PATTERN = /^[\w-]{1,63}(\.[\w-]{1,63})*\.?$/;
 const BRACKETED_ADDRESS_PATTERN = /^\[(.*)\](?::(.*))?$/;
 
 /** Returns `text` as a port number, or throws `invalidPort`. */
@@ -17,11 +17,18 @@ export function parsePort(text) {
   return port;
 }
 
+function isNameOrIpv4(text) {
+  if (/^[\d.]+$/.test(text)) {
+    return ipaddr.IPv4.isValidFourPartDecimal(text);
+  }
+  return text.length <= MAX_HOST_LENGTH && HOST_NAME_PATTERN.test(text);
+}
+
 function parseHost(text) {
   if (text === '') {
     throw new CodedError('missingHost', 'host is empty');
   }
-  if (text.length <= MAX_HOST_LENGTH && HOST_NAME_PATTERN.test(text)) {
+  if (isNameOrIpv4(text)) {
     return text.toLowerCase();
   }
   if (ipaddr.IPv6.isValid(text) && !text.includes('%')) {

@@ -11,7 +11,7 @@ const LINK_SCHEMAS = {
 const hasSameAddress = (record, link) =>
   record.host === link.host && record.port === link.port;
 
-/** Like parseLink, and also throws `invalidLinkField` for a value that the forms would refuse. */
+/** Like parseLink, and also throws `invalidLogin` for credentials that the forms would refuse. */
 export function parseImportableLink(text) {
   const parsedLink = parseLink(text);
   const link = {
@@ -20,10 +20,8 @@ export function parseImportableLink(text) {
   };
   const {error} = LINK_SCHEMAS[link.kind].safeParse(link);
   if (error) {
-    const [{path, message}] = error.issues;
-    throw new CodedError('invalidLinkField', `link field ${path} is invalid`, {
-      messageKey: message,
-    });
+    const [fieldName] = error.issues[0].path;
+    throw new CodedError('invalidLogin', `link field ${fieldName} is invalid`);
   }
   return link;
 }

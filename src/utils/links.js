@@ -1,5 +1,6 @@
 import {DEFAULT_PORT, formatAddress, parseAddress, parsePort} from './address';
 import CodedError from './CodedError';
+import {PROXY_TYPES} from './schemas';
 
 export {DEFAULT_PORT, formatAddress, parseAddress};
 
@@ -7,7 +8,6 @@ export const MAX_TEXT_LENGTH = 8192;
 
 // The desktop client refuses a link whose version is above its own.
 const MINIMUM_CLIENT_VERSION = '1.2.0';
-const PROXY_TYPES = ['http', 'socks5'];
 const SCHEME_PATTERN = /(mumble|leeward):\/\//i;
 const LAST_PARAMETER_PATTERN = /^.*[?&](title|version|fingerprint|voice)=/;
 const LINK_TERMINATOR_PATTERN = /[\s<>"“”«»`\u200b-\u200f\u202a-\u202e]/;

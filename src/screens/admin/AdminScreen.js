@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import {useSession} from '../../hooks/useSessions';
 import describeError from '../../utils/describeError';
 
-const OBSTACLE_ICONS = {offline: 'lan-disconnect', denied: 'lock'};
+const OBSTACLE_ICONS = {offline: 'wifi-off', denied: 'lock'};
 
 /**
  * The frame of an admin screen. Its children show only while connected, `isAllowed(session)` holds and

@@ -9,7 +9,7 @@ import {radii, sizes} from '../../theme';
 
 export const STATE_STYLES = {
   deny: {icon: 'close', color: 'danger', tint: 'dangerTint'},
-  inherit: {icon: 'minus', color: 'accent', tint: 'accentTint'},
+  inherit: {icon: 'minus', color: 'text', tint: 'surface', border: 'border'},
   allow: {icon: 'check', color: 'success', tint: 'successTint'},
 };
 
@@ -18,13 +18,16 @@ const PermissionRow = ({name, state, onChange}) => {
   const {colors} = useTheme();
   const title = t(`permissions.${name}`);
 
-  const renderSegment = ([segmentState, {icon, color, tint}]) => {
+  const renderSegment = ([
+    segmentState,
+    {icon, color, tint, border = color},
+  ]) => {
     const isSelected = segmentState === state;
     const label = t(`admin.states.${segmentState}`);
     const foreground = isSelected ? color : 'secondaryText';
     const selectedStyle = {
       backgroundColor: colors[tint],
-      borderColor: colors[color],
+      borderColor: colors[border],
     };
     return (
       <Touchable

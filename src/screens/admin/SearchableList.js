@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import TextField from '../../components/TextField';
@@ -19,6 +19,13 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
 
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.list, styles.empty]}>
+        {emptyState}
+      </ScrollView>
+    );
+  }
   return (
     <>
       {(items.length > MAX_UNSEARCHED_COUNT || query !== '') && (
@@ -46,11 +53,7 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          items.length === 0 ? (
-            emptyState
-          ) : (
-            <EmptyState icon="magnify" title={t('admin.noMatch')} />
-          )
+          <EmptyState icon="magnify" title={t('admin.noMatch')} />
         }
       />
     </>
@@ -60,6 +63,7 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
 const styles = StyleSheet.create({
   search: {marginHorizontal: spacing.lg, marginTop: spacing.lg},
   list: {padding: spacing.lg},
+  empty: {flexGrow: 1},
   row: {marginBottom: spacing.sm},
 });
 

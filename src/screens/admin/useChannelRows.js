@@ -1,22 +1,22 @@
 import {useMemo} from 'react';
 import {useSession} from '../../hooks/useSessions';
 import {getChannelPath} from '../../sessions/channelPath';
+import {buildChannelRows} from '../channels/buildChannelRows';
 
-/** Returns `{channel, location}` for each channel, every parent before its subchannels. */
+function listChannels(channels) {
+  const expandedById = Object.fromEntries(
+    [...channels.keys()].map(id => [id, true]),
+  );
+  return buildChannelRows({channels, users: new Map(), expandedById}).map(
+    ({channel}) => ({
+      channel,
+      location: getChannelPath(channels, channel.parentId).join(' › '),
+    }),
+  );
+}
+
+/** Returns `{channel, location}` for every channel, in the order of the Channels tab. */
 export default function useChannelRows(serverId) {
   const channels = useSession(serverId, session => session.channels);
-  return useMemo(
-    () =>
-      [...(channels?.values() ?? [])]
-        .map(channel => {
-          const path = getChannelPath(channels, channel.id);
-          return {
-            channel,
-            location: path.slice(0, -1).join(' › '),
-            sortKey: path.join('\n').toLowerCase(),
-          };
-        })
-        .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
-    [channels],
-  );
+  return useMemo(() => (channels ? listChannels(channels) : []), [channels]);
 }

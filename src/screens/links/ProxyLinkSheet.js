@@ -54,7 +54,7 @@ const ProxyLinkSheet = ({link, onSaved}) => {
             value: t(`proxies.types.${link.type}`),
           },
           {label: t('sharing.fields.address'), value: formatAddress(link)},
-          {label: t('sharing.fields.proxyUsername'), value: link.username},
+          {label: t('sharing.fields.username'), value: link.username},
           {
             label: t('sharing.fields.password'),
             value: link.password && t('sharing.link.included'),
