@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -36,7 +37,22 @@ function getOptions(proxies, t) {
 const ProxyChoice = ({value, onChange}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const options = getOptions(useProxies(), t);
+  const proxies = useProxies();
+  const options = getOptions(proxies, t);
+  const proxyCountBeforeAdd = useRef(null);
+
+  // A proxy that is added from here is meant for this server.
+  useEffect(() => {
+    if (proxyCountBeforeAdd.current === proxies.length - 1) {
+      proxyCountBeforeAdd.current = null;
+      onChange(proxies[proxies.length - 1].id);
+    }
+  }, [proxies, onChange]);
+
+  const addProxy = () => {
+    proxyCountBeforeAdd.current = proxies.length;
+    navigation.navigate('ProxyForm');
+  };
 
   return (
     <Section title={t('proxies.choice.title')}>
@@ -69,7 +85,7 @@ const ProxyChoice = ({value, onChange}) => {
           color="accent"
           title={t('proxies.add')}
           right={null}
-          onPress={() => navigation.navigate('ProxyForm')}
+          onPress={addProxy}
         />
       </Card>
     </Section>

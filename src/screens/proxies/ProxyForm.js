@@ -122,6 +122,7 @@ const ProxyForm = ({title, proxy, savedPassword}) => {
         control={control}
         name="label"
         label={t('proxies.form.label')}
+        placeholder={t('proxies.form.optional')}
         autoCapitalize="sentences"
       />
       <Section title={t('proxies.form.use')}>
