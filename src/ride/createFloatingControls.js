@@ -53,7 +53,8 @@ export function createFloatingControls({
       icon: WINDOW_ICONS[summary.icon] ?? 'microphoneOff',
       backgroundColor: darkColors[background],
       textColor: darkColors[foreground],
-      isTransmitting: summary.status === 'transmitting',
+      // The key's state, not the gate's: iOS sends pause when the window closes, and that must not toggle an idle key on.
+      isTransmitting: summary.isKeyed,
     };
   }
 
