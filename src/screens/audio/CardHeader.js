@@ -8,7 +8,7 @@ const CardHeader = ({title, children}) => (
     <AppText variant="bodyStrong" style={styles.title}>
       {title}
     </AppText>
-    {children}
+    <View style={styles.pills}>{children}</View>
   </View>
 );
 
@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  pills: {flexDirection: 'row', gap: spacing.sm},
   title: {flexGrow: 1},
 });
 

@@ -61,6 +61,7 @@ const ButtonTestStep = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const runAction = useAction();
+  const {isLargeText} = useTheme();
   const showToast = useToast();
   const {learning} = useApplication().ride;
   const {signal, isPressed, pressCount} = useStore(learning.store);
@@ -82,6 +83,11 @@ const ButtonTestStep = () => {
   return (
     <Screen
       title={t('device.learning.title')}
+      headerRight={
+        !isLargeText && (
+          <Pill tone="success" label={t('device.learning.captured')} />
+        )
+      }
       footer={
         <Button
           label={t('common.save')}
@@ -99,13 +105,6 @@ const ButtonTestStep = () => {
             />
           }
           {...describeSignal(signal, t)}
-          right={
-            <Pill
-              tone="success"
-              icon="check"
-              label={t('device.learning.captured')}
-            />
-          }
         />
       </Card>
       {!isUsableWhileLocked(signal) && (

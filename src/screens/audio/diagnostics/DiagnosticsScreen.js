@@ -5,6 +5,7 @@ import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import Screen from '../../../components/Screen';
 import {useApplication} from '../../../context/ApplicationContext';
+import {useTheme} from '../../../context/ThemeContext';
 import PermissionBanner from '../../device/PermissionBanner';
 import DegradedStagesBanner from '../DegradedStagesBanner';
 import RecorderRow from '../RecorderRow';
@@ -28,7 +29,6 @@ const BlockTimePill = ({diagnostics}) => {
     <Pill
       tone={isOverBudget ? 'warning' : 'success'}
       icon="speedometer"
-      maxScale={1.1}
       label={t('audio.diagnostics.blockTime', {meanMs, blockMs: BLOCK_MS})}
     />
   );
@@ -36,6 +36,7 @@ const BlockTimePill = ({diagnostics}) => {
 
 const DiagnosticsScreen = () => {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const diagnostics = useDiagnosticsStore();
   const {engine} = useApplication().client;
   // The slow mode switch is at the end of the screen, so its result is pinned below it.
@@ -49,7 +50,7 @@ const DiagnosticsScreen = () => {
     <Screen
       title={t('audio.diagnostics.title')}
       footer={isBannerPinned && <DegradedStagesBanner />}
-      headerRight={<BlockTimePill diagnostics={diagnostics} />}>
+      headerRight={!isLargeText && <BlockTimePill diagnostics={diagnostics} />}>
       <PermissionBanner
         name="microphone"
         title={t('audio.microphone.permissionTitle')}
