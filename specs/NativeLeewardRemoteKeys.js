@@ -27,6 +27,7 @@ export interface Spec extends TurboModule {
   +stopKeys: () => void;
 
   +onKey: CodegenTypes.EventEmitter<RemoteKeyEvent>;
+  /** A held key can no longer be released: its device left, or iOS deactivated the app. */
   +onKeyDeviceLost: CodegenTypes.EventEmitter<void>;
 }
 
