@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {MAX_LABEL_LENGTH, proxyFields, serverFields} from '../utils/schemas';
 
 const idSchema = z.string().min(1);

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import CodedError from '../utils/CodedError';
 
 export const FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
 import protobuf from 'protobufjs/minimal';
-import {z} from 'zod';
+import * as z from 'zod';
 import {DEFAULT_PORT, parseAddress} from './address';
 
 export const MAX_SERVER_COUNT = 100;
