@@ -21,7 +21,10 @@ const SETTINGS = {
   openKeyReminderOn: true,
 };
 
-export const AUDIBLE_DB = -45;
+// With FEC, Opus lets a pure tone fade now and then; speech is unaffected.
+const LINK_WITHOUT_FEC = {isTunneled: true};
+
+const AUDIBLE_DB = -45;
 
 export const measureLevelDb = samples => powerToDb(measurePower(samples));
 
@@ -37,19 +40,25 @@ export const measureAudibleMs = samples =>
 export const findOnsetMs = samples =>
   samples.findIndex(sample => Math.abs(sample) > 0.02) / SAMPLES_PER_MS;
 
-/** Estimates a tone's frequency from its zero crossings. */
+/** Counts a tone's cycles with hysteresis, so that codec noise near a zero crossing adds none. */
 export function measureFrequencyHz(samples) {
-  const crossings = samples.filter(
-    (sample, index) => sample >= 0 && samples[index - 1] < 0,
+  const threshold = Math.sqrt(measurePower(samples)) / 2;
+  const extremes = samples.filter(sample => Math.abs(sample) > threshold);
+  const cycleStarts = extremes.filter(
+    (sample, index) => sample > 0 && extremes[index - 1] < 0,
   );
-  return (crossings.length * 1000 * SAMPLES_PER_MS) / samples.length;
+  return (cycleStarts.length * 1000 * SAMPLES_PER_MS) / samples.length;
 }
 
 export const createTone = (durationS, levelDb = -20, frequencyHz = 440) =>
   generateTone({durationS, levelDb, frequencyHz});
 
 /** Encodes `samples` as one transmission. */
-export function encodeTransmission(codec, samples, linkQuality = {}) {
+export function encodeTransmission(
+  codec,
+  samples,
+  linkQuality = LINK_WITHOUT_FEC,
+) {
   const packets = [];
   const packetizer = new Packetizer(codec, packet => packets.push(packet));
   packetizer.setLinkQuality(linkQuality);
@@ -91,6 +100,7 @@ export async function createTestEngine({
     loadDenoiser: async () => createFakeDenoiser(),
   });
   engine.configure({...SETTINGS, ...settings});
+  engine.setLinkQuality(LINK_WITHOUT_FEC);
   engine.on('packet', packet => packets.push(packet));
   engine.on('cue', name => cues.push(name));
   await engine.waitUntilIdle();
