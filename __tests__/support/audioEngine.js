@@ -24,7 +24,7 @@ const SETTINGS = {
 // With FEC, Opus lets a pure tone fade now and then; speech is unaffected.
 const LINK_WITHOUT_FEC = {isTunneled: true};
 
-const AUDIBLE_DB = -45;
+export const AUDIBLE_DB = -45;
 
 export const measureLevelDb = samples => powerToDb(measurePower(samples));
 
