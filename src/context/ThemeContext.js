@@ -1,6 +1,6 @@
 import {createContext, useContext, useMemo} from 'react';
 import {useColorScheme, useWindowDimensions} from 'react-native';
-import {useStore} from 'zustand';
+import useStore from '../hooks/useStore';
 import {darkColors, lightColors, MAX_FONT_SCALE} from '../theme';
 import {useApplication} from './ApplicationContext';
 

@@ -1,15 +1,17 @@
 import {useEffect, useReducer} from 'react';
 import {useApplication} from '../context/ApplicationContext';
 import {getSecondsToRetry} from '../utils/talkPresentation';
+import useIsForeground from './useIsForeground';
 
 /** Counts down to `nextRetryAtMs`, a scheduler time; null while no retry is scheduled. */
 export default function useSecondsToRetry(nextRetryAtMs = null) {
   const {scheduler} = useApplication().services;
+  const isForeground = useIsForeground();
   const [, rerender] = useReducer(count => count + 1, 0);
   const seconds = getSecondsToRetry({nextRetryAtMs}, scheduler.getTimeMs());
 
   useEffect(() => {
-    if (seconds > 1) {
+    if (isForeground && seconds > 1) {
       const changeAtMs = nextRetryAtMs - (seconds - 1) * 1000;
       // The extra millisecond keeps an early timer from reading the same second.
       return scheduler.setTimeout(
@@ -17,7 +19,7 @@ export default function useSecondsToRetry(nextRetryAtMs = null) {
         changeAtMs - scheduler.getTimeMs() + 1,
       );
     }
-  }, [nextRetryAtMs, scheduler, seconds]);
+  }, [isForeground, nextRetryAtMs, scheduler, seconds]);
 
   return seconds;
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useStore} from 'zustand';
 import {useApplication} from '../context/ApplicationContext';
+import useStore from './useStore';
 
 export function useServers() {
   const {servers} = useApplication().client.storage;

@@ -1,8 +1,8 @@
-import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useApplication} from '../context/ApplicationContext';
 import {getSpeakerKey, isLive} from '../sessions/snapshot';
 import {useServers} from './useServers';
+import useStore from './useStore';
 
 /** Re-renders only when the selected value changes, compared shallowly. */
 export function useSessions(selector) {

@@ -1,5 +1,5 @@
-import {useStore} from 'zustand';
 import {useApplication} from '../context/ApplicationContext';
+import useStore from './useStore';
 
 /** Returns `{muted, volumePct}` as this phone's owner set them for one user. */
 export default function useUserPref(serverId, userName) {

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {useStore} from 'zustand';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import {useApplication} from '../context/ApplicationContext';
 import {useTheme} from '../context/ThemeContext';
+import useStore from '../hooks/useStore';
 import {spacing} from '../theme';
 
 /** Replaces the screens after a render error. The call lives outside React and keeps running. */

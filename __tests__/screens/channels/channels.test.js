@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   ALPINE_HOST,
   LARGE_HOST,
@@ -69,6 +69,19 @@ test("a speaker's change re-renders only that speaker's row", async () => {
   expect(Avatar.mock.calls.map(([props]) => props)).toEqual([
     {name: 'Ana', isSpeaking: true},
   ]);
+});
+
+test('renders nothing while the screen is locked, and catches up at the unlock', async () => {
+  const {app} = await renderConnected();
+  await act(async () => app.services.appState.setForeground(false));
+  Avatar.mockClear();
+
+  app.controls.fakeMumble.speak(ALPINE_HOST, 'Ana', 5000);
+  await app.advance();
+  expect(Avatar).not.toHaveBeenCalled();
+  await act(async () => app.services.appState.setForeground(true));
+
+  expect(screen.getByText('Ana is talking')).toBeOnTheScreen();
 });
 
 test('renders only the visible rows of a server with 1,000 channels', async () => {
@@ -142,11 +155,13 @@ test.each([
 });
 
 test("the switcher shows the other server's channels", async () => {
-  const {app} = await renderConnected();
+  const {app} = await renderConnected({label: 'Alps'});
   await app.connect({label: 'Van', host: VAN_HOST, port: VAN_PORT});
-  expect(screen.queryByText('Van crew')).toBeNull();
+  expect(screen.queryByText('Café stop')).toBeNull();
 
-  await app.press('Van');
+  await act(async () =>
+    fireEvent.press(screen.getByRole('radio', {name: 'Alps'})),
+  );
 
-  expect(screen.getByText('Van crew')).toBeOnTheScreen();
+  expect(screen.getByText('Café stop')).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Pill from '../../components/Pill';
 import SessionPill from '../../components/SessionPill';
 import {useApplication} from '../../context/ApplicationContext';
 import useDisplayInterval from '../../hooks/useDisplayInterval';
 import {useSession} from '../../hooks/useSessions';
+import useStore from '../../hooks/useStore';
 import {usesProxy} from '../../storage/createProxies';
 
 const PING_INTERVAL_MS = 10000;

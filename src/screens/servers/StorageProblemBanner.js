@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useStore} from 'zustand';
 import Banner from '../../components/Banner';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import useConfirm from '../../hooks/useConfirm';
+import useStore from '../../hooks/useStore';
 
 const StorageProblemBanner = ({style}) => {
   const {t} = useTranslation();

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Card from '../../components/Card';
 import ChoiceTiles from '../../components/ChoiceTiles';
 import ListRow from '../../components/ListRow';
@@ -7,6 +6,7 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
+import useStore from '../../hooks/useStore';
 import DeviceSettings from './DeviceSettings';
 
 const THEME_ICONS = {

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Banner from '../../components/Banner';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import {useServer} from '../../hooks/useServers';
 import {useSession, useSessions} from '../../hooks/useSessions';
+import useStore from '../../hooks/useStore';
 import describeError from '../../utils/describeError';
 import getServerName from '../../utils/getServerName';
 

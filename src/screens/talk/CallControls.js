@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
 import Tile from '../../components/Tile';
 import TileRow from '../../components/TileRow';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
+import useStore from '../../hooks/useStore';
 import DisconnectPrompt from './DisconnectPrompt';
 
 const CallControls = () => {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import LevelMeter from '../../components/LevelMeter';
 import Pill from '../../components/Pill';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import {MODE_ICONS} from '../../utils/talkPresentation';
 import RecordingPill from '../audio/RecordingPill';

@@ -1,7 +1,6 @@
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Pill from '../../components/Pill';
@@ -9,6 +8,7 @@ import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useIsSpeaking, useSession} from '../../hooks/useSessions';
+import useStore from '../../hooks/useStore';
 import useUserPref from '../../hooks/useUserPref';
 import {sizes, spacing} from '../../theme';
 import {getChannelUsers} from '../channels/buildChannelRows';

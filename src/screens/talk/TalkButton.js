@@ -1,8 +1,8 @@
 import {useEffect, useId} from 'react';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
 import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 
 /** How far a glove may slip off the button before the key is released. */
 const PRESS_RETENTION = {top: 200, bottom: 200, left: 200, right: 200};

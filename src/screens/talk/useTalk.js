@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {useApplication} from '../../context/ApplicationContext';
 import useSecondsToRetry from '../../hooks/useSecondsToRetry';
+import useStore from '../../hooks/useStore';
 import {getTalkStatus} from '../../sessions/talkStatus';
 import {getTalkPresentation} from '../../utils/talkPresentation';
 
