@@ -58,7 +58,7 @@ export default {
   async 'sound-check'(preview) {
     await openAudioTab(preview);
     await preview.press('Hear how you sound');
-    await scrollTo(preview, 'Noise profile');
+    await scrollTo(preview, 'Auto');
   },
 
   async 'headset-lost'(preview) {
@@ -67,7 +67,7 @@ export default {
     await preview.page.waitForTimeout(1500);
     await preview.evaluate(({services}) => services.audioSession.dropHeadset());
     await preview.waitForText('Headset lost');
-    await scrollTo(preview, 'Microphone and speaker');
+    await scrollTo(preview, 'Hear how you sound');
   },
 
   async switches(preview) {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Banner from '../../components/Banner';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 
 /** Names each stage of the capture chain that is off. Renders nothing while all of them run. */
 const DegradedStagesBanner = () => {

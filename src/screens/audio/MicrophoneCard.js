@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -10,6 +9,7 @@ import Pill from '../../components/Pill';
 import SliderRow from '../../components/SliderRow';
 import {useApplication} from '../../context/ApplicationContext';
 import useDisplayInterval from '../../hooks/useDisplayInterval';
+import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import PermissionBanner from '../device/PermissionBanner';
 import usePermission from '../device/usePermission';

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
 import {PROFILE_NAMES} from '../../audio/capture/profiles';
 import Card from '../../components/Card';
 import ChoiceTiles from '../../components/ChoiceTiles';
@@ -9,6 +8,7 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
 import {useTheme} from '../../context/ThemeContext';
+import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import useAudioSetting from './useAudioSetting';
 

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import ListRow from '../../components/ListRow';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 
 const RecorderRow = () => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 
 /** Extends the 28 dp pill to a 48 dp target. */
 const HIT_SLOP = 10;

@@ -1,13 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {SOUND_CHECK_MS} from '../../audio/createSoundCheck';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import useIsForeground from '../../hooks/useIsForeground';
+import useStore from '../../hooks/useStore';
 import {isAllowed} from '../../ride/createPermissions';
 
 const PHASE_APPEARANCES = {

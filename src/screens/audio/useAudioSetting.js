@@ -1,6 +1,6 @@
-import {useStore} from 'zustand';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
+import useStore from '../../hooks/useStore';
 
 /** Returns `[value, saveValue]` for one audio setting. A failed save is shown and keeps the old value. */
 export default function useAudioSetting(name) {

@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 import describeError from '../../utils/describeError';
 import usePermission from './usePermission';
 

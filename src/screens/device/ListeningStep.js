@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -8,6 +7,7 @@ import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
 import useDisplayInterval from '../../hooks/useDisplayInterval';
+import useStore from '../../hooks/useStore';
 import {LEARNING_TIMEOUT_MS} from '../../ride/remotes/createRemoteLearning';
 
 const REFRESH_INTERVAL_MS = 250;

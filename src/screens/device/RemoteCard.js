@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import Card from '../../components/Card';
 import IconBadge from '../../components/IconBadge';
 import IconButton from '../../components/IconButton';
@@ -9,6 +8,7 @@ import Pill from '../../components/Pill';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import useConfirm from '../../hooks/useConfirm';
+import useStore from '../../hooks/useStore';
 import {isUsableWhileLocked} from '../../ride/remotes/signals';
 import {spacing} from '../../theme';
 import ButtonUseTiles, {getBindingFields, getButtonUse} from './ButtonUseTiles';

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
-import {useStore} from 'zustand';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 import useAudioHold from '../audio/useAudioHold';
 import BleScanStep from './BleScanStep';
 import ButtonTestStep from './ButtonTestStep';

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 
 const RemotesSection = () => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 import PermissionBanner from './PermissionBanner';
 
 const RIDE_PERMISSION_NAMES = ['notifications', 'backgroundAudio'];

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -7,6 +6,7 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
+import useStore from '../../hooks/useStore';
 import {isHeadset} from '../../ride/chooseRoute';
 import {ROUTE_ICONS} from './icons';
 

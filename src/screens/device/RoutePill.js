@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Pill from '../../components/Pill';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 import {ROUTE_ICONS} from './icons';
 
 const RoutePill = ({tone = 'neutral', ...pillProps}) => {

@@ -1,6 +1,6 @@
-import {useStore} from 'zustand';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
+import useStore from '../../hooks/useStore';
 import {isAllowed} from '../../ride/createPermissions';
 
 /** Returns the live status of one permission, the action that fixes it and that action's label key. */

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
+import useStore from '../../../hooks/useStore';
 
 const VISIBLE_ENTRY_COUNT = 5;
 const OUTCOME_ICONS = {

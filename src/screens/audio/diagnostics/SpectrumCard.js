@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {useStore} from 'zustand';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import {useApplication} from '../../../context/ApplicationContext';
 import {useTheme} from '../../../context/ThemeContext';
+import useStore from '../../../hooks/useStore';
 import {spacing} from '../../../theme';
 import CardHeader from '../CardHeader';
 

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import {useApplication} from '../../../context/ApplicationContext';
+import useStore from '../../../hooks/useStore';
 import CardHeader from '../CardHeader';
 
 function formatGain(gainDb, t) {

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
@@ -8,6 +7,7 @@ import LevelMeter from '../../../components/LevelMeter';
 import SwitchRow from '../../../components/SwitchRow';
 import {useApplication} from '../../../context/ApplicationContext';
 import useAction from '../../../hooks/useAction';
+import useStore from '../../../hooks/useStore';
 import {isAllowed} from '../../../ride/createPermissions';
 import {spacing} from '../../../theme';
 import getServerName from '../../../utils/getServerName';

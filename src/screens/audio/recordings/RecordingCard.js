@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
@@ -12,6 +11,7 @@ import {useSheet} from '../../../context/SheetContext';
 import {useTheme} from '../../../context/ThemeContext';
 import useAction from '../../../hooks/useAction';
 import useConfirm from '../../../hooks/useConfirm';
+import useStore from '../../../hooks/useStore';
 import {spacing} from '../../../theme';
 import formatDuration from '../formatDuration';
 
