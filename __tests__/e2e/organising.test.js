@@ -25,7 +25,7 @@ beforeAll(async () => {
 }, TIMEOUT_MS);
 
 afterEach(() =>
-  Promise.all(browser.contexts().map(context => context.close())),
+  Promise.all(browser?.contexts().map(context => context.close()) ?? []),
 );
 
 afterAll(async () => {
@@ -130,13 +130,21 @@ test(
   async () => {
     const owner = await openPhone();
     const {host, port, fingerprint, superUserPassword} = mumbleServer;
-    const serverId = await owner.connect({
-      host,
-      port,
-      username: 'SuperUser',
-      password: superUserPassword,
-      certFingerprint: fingerprint,
-    });
+    const serverId = await owner.evaluate(
+      async ({client}, fields) => {
+        const {id} = await client.storage.servers.add(fields);
+        client.sessions.connect(id);
+        return id;
+      },
+      {
+        host,
+        port,
+        username: 'SuperUser',
+        password: superUserPassword,
+        certFingerprint: fingerprint,
+      },
+    );
+    await owner.waitForText("You're here");
     await owner.navigate('AdminChannels', {serverId});
     await owner.press('New channel');
     await owner.fill('Name', 'Café #1');

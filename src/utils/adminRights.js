@@ -58,14 +58,15 @@ export function getUserRights(session, user) {
   };
 }
 
-/** Returns the other users that can be moved into `channelId`. */
+/** Returns the users, the own one included, that can be moved into `channelId`. */
 export function getGatherableUsers(session, channelId) {
   if (!isGranted(session, channelId, PERMISSIONS.move)) {
     return [];
   }
   return [...session.users.values()].filter(
     user =>
-      user.channelId !== channelId && getUserRights(session, user).canMove,
+      user.channelId !== channelId &&
+      isGranted(session, user.channelId, PERMISSIONS.move),
   );
 }
 

@@ -59,6 +59,15 @@ test("shows the server's reason for a refusal", async () => {
   expect(screen.getByText(/Reason: Ride in progress/)).toBeOnTheScreen();
 });
 
+test('shows a refusal that arrives after its sheet was dismissed', async () => {
+  const app = await renderRide();
+  app.controls.fakeMumble.setRequestDenial(ALPINE_HOST, 'Ride in progress');
+
+  await app.pressAndWait('Rui', 'Kick', 'Kick from server', 'Cancel');
+
+  expect(screen.getByText(/Reason: Ride in progress/)).toBeOnTheScreen();
+});
+
 test('mutes a rider for everyone', async () => {
   const app = await renderRide();
 

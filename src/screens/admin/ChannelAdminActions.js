@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/ListRow';
+import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
@@ -13,6 +14,7 @@ import useAdmin from './useAdmin';
 const ChannelAdminActions = ({serverId, channel}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {sessions} = useApplication().client;
   const {hideSheet} = useSheet();
   const showToast = useToast();
   const runAction = useAction();
@@ -21,9 +23,13 @@ const ChannelAdminActions = ({serverId, channel}) => {
   const {id: channelId, name} = channel;
   const rights =
     useSession(serverId, session => getChannelRights(session, channelId)) ?? {};
-  const otherUsers =
-    useSession(serverId, session => getGatherableUsers(session, channelId)) ??
-    [];
+  const {riderCount, isSelfElsewhere} =
+    useSession(serverId, session => ({
+      riderCount: getGatherableUsers(session, channelId).filter(
+        user => user.session !== session.ownSession,
+      ).length,
+      isSelfElsewhere: session.channelId !== channelId,
+    })) ?? {};
 
   const openScreen = (routeName, params) => {
     hideSheet();
@@ -34,16 +40,25 @@ const ChannelAdminActions = ({serverId, channel}) => {
     const isConfirmed = await confirm({
       icon: 'account-multiple-check',
       title: t('admin.channel.gatherTitle', {name}),
-      message: t('admin.channel.gatherMessage', {count: otherUsers.length}),
+      message: t('admin.channel.gatherMessage', {
+        count: riderCount,
+        context: isSelfElsewhere ? 'withSelf' : undefined,
+      }),
       confirmLabel: t('admin.channel.gatherAction'),
       isDestructive: false,
     });
     if (isConfirmed) {
-      runAction(() =>
-        Promise.all(
-          otherUsers.map(user => getAdmin().moveUser(user.session, channelId)),
-        ),
-      );
+      runAction(() => {
+        const admin = getAdmin();
+        const session = sessions.store
+          .getState()
+          .items.find(item => item.serverId === serverId);
+        return Promise.all(
+          getGatherableUsers(session, channelId).map(user =>
+            admin.moveUser(user.session, channelId),
+          ),
+        );
+      });
     }
   };
 
@@ -64,7 +79,7 @@ const ChannelAdminActions = ({serverId, channel}) => {
 
   return (
     <ActionGroup>
-      {otherUsers.length > 0 && (
+      {riderCount > 0 && (
         <ListRow
           icon="account-multiple-check"
           title={t('admin.channel.gather')}

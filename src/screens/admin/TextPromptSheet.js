@@ -1,9 +1,10 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import SheetHeader from '../../components/SheetHeader';
 import TextField from '../../components/TextField';
 import {useSheet} from '../../context/SheetContext';
+import {useToast} from '../../context/ToastContext';
 import describeError from '../../utils/describeError';
 
 const MAX_TEXT_LENGTH = 200;
@@ -20,10 +21,15 @@ const TextPromptSheet = ({
   ...headerProps
 }) => {
   const {t} = useTranslation();
-  const {hideSheet} = useSheet();
+  const {hideSheet, isSheetOpen} = useSheet();
+  const showToast = useToast();
+  const inputRef = useRef(null);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
+
+  // The sheet can be dismissed or replaced before the server answers.
+  const isShown = () => inputRef.current !== null && isSheetOpen();
 
   const submitText = async submittedText => {
     if (isSubmitting) {
@@ -36,9 +42,16 @@ const TextPromptSheet = ({
     setIsSubmitting(true);
     try {
       await onSubmit(submittedText.trim());
-      hideSheet();
+      if (isShown()) {
+        hideSheet();
+      }
     } catch (submitError) {
-      setError(describeError(submitError, t));
+      const message = describeError(submitError, t);
+      if (isShown()) {
+        setError(message);
+      } else {
+        showToast(message, 'danger');
+      }
     } finally {
       setIsSubmitting(false);
     }
@@ -51,6 +64,7 @@ const TextPromptSheet = ({
         {...headerProps}
       />
       <TextField
+        ref={inputRef}
         label={label}
         value={text}
         error={error}

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
+import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import {formatAddress} from '../../utils/links';
 

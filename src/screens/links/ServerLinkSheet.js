@@ -75,7 +75,9 @@ const ServerLinkSheet = ({link, onSaved}) => {
   const createSubmitHandler = onSuccess =>
     handleSubmit(values =>
       runAction(async () => {
-        const server = await saveServerLink(client, link, savedServer, {
+        // An earlier attempt may have added the record before it failed.
+        const record = getSavedState(client, link).savedServer;
+        const server = await saveServerLink(client, link, record, {
           ...values,
           proxyId,
           shouldReplacePin,

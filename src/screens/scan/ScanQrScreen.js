@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import Banner from '../../components/Banner';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import useIsForeground from '../../hooks/useIsForeground';
+import useStore from '../../hooks/useStore';
 import describeError from '../../utils/describeError';
 import {parseImportableLink} from '../../utils/linkImport';
 import LinkSheet from '../links/LinkSheet';
