@@ -1,5 +1,5 @@
-import {useStore} from 'zustand';
 import {useApplication} from '../../context/ApplicationContext';
+import useStore from '../../hooks/useStore';
 
 export default function useProxies() {
   const {proxies} = useApplication().client.storage;
