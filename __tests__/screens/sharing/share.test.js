@@ -73,6 +73,22 @@ test('Send link opens the share sheet with the link', async () => {
   expect(parseLink(text).host).toBe(ALPINE_HOST);
 });
 
+test("does not offer to share SuperUser's password", async () => {
+  const app = await renderApplication();
+  const {id} = await act(() =>
+    app.client.storage.servers.add({
+      host: ALPINE_HOST,
+      username: 'SuperUser',
+      password: 'secret',
+    }),
+  );
+
+  await app.navigate('Share', {serverId: id});
+
+  expect(screen.getByText('Copy link')).toBeOnTheScreen();
+  expect(screen.queryByText('Include password')).toBeNull();
+});
+
 test('a link too long for a QR code says so', async () => {
   const app = await renderApplication();
   const serverId = await app.connect({password: 'é'.repeat(255)});

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
+import {useTheme} from '../../context/ThemeContext';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import {formatAddress} from '../../utils/links';
@@ -14,6 +15,8 @@ const MAX_GOOD_PING_MS = 100;
 const DirectoryRow = ({entry, pingStore, onPress}) => {
   const {t} = useTranslation();
   const result = useStore(pingStore, state => state.results.get(entry));
+  const {isLargeText} = useTheme();
+  const country = (isLargeText && entry.countryCode) || entry.country;
   const address = formatAddress(entry);
 
   return (
@@ -28,7 +31,7 @@ const DirectoryRow = ({entry, pingStore, onPress}) => {
         <View style={styles.pills}>
           <Pill
             icon="map-marker"
-            label={entry.country || t('sharing.directory.unknownCountry')}
+            label={country || t('sharing.directory.unknownCountry')}
             style={styles.country}
           />
           {result && (

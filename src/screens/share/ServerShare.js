@@ -39,6 +39,9 @@ const ServerShare = ({serverId, channelId}) => {
   }, [runAction, servers, serverId]);
 
   const proxy = useProxies().find(item => usesProxy(server, item));
+  // SuperUser's saved password is the owner's login, not the server password.
+  const hasServerPassword =
+    server.hasPassword && server.username.toLowerCase() !== 'superuser';
   const pinState = server.certFingerprint ? 'pinned' : 'unpinned';
   const link = formatServerLink({
     host: server.host,
@@ -67,7 +70,7 @@ const ServerShare = ({serverId, channelId}) => {
             onChange={setIsChannelIncluded}
           />
         )}
-        {server.hasPassword && (
+        {hasServerPassword && (
           <PasswordSwitch
             title={t('sharing.share.includePassword')}
             password={password}
