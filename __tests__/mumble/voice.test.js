@@ -9,7 +9,10 @@ import SendQueue, {
   MAX_PENDING_BYTE_COUNT,
 } from '../../src/mumble/voice/SendQueue';
 import {SPEAKING_TIMEOUT_MS} from '../../src/mumble/voice/SpeakingTracker';
-import {UDP_PING_TIMEOUT_MS} from '../../src/mumble/voice/VoiceLink';
+import {
+  EARLY_PING_DELAY_MS,
+  UDP_PING_TIMEOUT_MS,
+} from '../../src/mumble/voice/VoiceLink';
 import {createFakeSetup} from '../support/mumble/fakeSetup';
 
 let setup;
@@ -39,6 +42,17 @@ async function fallBackToTunnel() {
 }
 
 describe('UDP and the tunnel', () => {
+  test('a slow first ping is replaced long before the next interval', async () => {
+    controls.setSlow(null, true, 100);
+    const {events} = await setup.connect();
+    expect(events.ping.at(-1)?.pingMs ?? Infinity).toBeGreaterThan(200);
+
+    controls.setSlow(null, false);
+    await scheduler.advanceAsync(EARLY_PING_DELAY_MS + 100);
+
+    expect(events.ping.at(-1).pingMs).toBe(38);
+  });
+
   test('stays on UDP after two missed pings', async () => {
     controls.setUdpBlocked(null, true);
 

@@ -31,3 +31,14 @@ test.each([
 
   expect(keeper.findHomeId(createChannels(channelAfter))).toBe(expectedId);
 });
+
+test("a deleted channel's id is not trusted when a new channel reuses it", async () => {
+  const keeper = new ChannelKeeper(() => {});
+  keeper.track({channels: createChannels({id: 1, name: 'Ride'}), channelId: 1});
+  const view = {channels: createChannels(), channelId: 0};
+  await keeper.enter(null, view, {isRejoin: true});
+
+  const channels = createChannels({id: 1, name: 'Chess'});
+
+  expect(keeper.hasHomeReappeared({channels})).toBe(false);
+});

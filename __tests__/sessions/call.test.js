@@ -76,6 +76,45 @@ test('the second server does not hear the rider while the first reconnects', asy
   expect(rider.cues).toContain('blocked');
 });
 
+describe('after a kick from the server that hears the rider', () => {
+  async function kickFromTalkServer() {
+    const rider = await joinRide(client);
+    const vanId = await rider.connect(VAN);
+    rider.controls.kick(ALPINE_HOST);
+    await rider.advance(200);
+    return {...rider, vanId};
+  }
+
+  test('the other server does not hear them', async () => {
+    expect(await talk(await kickFromTalkServer())).toEqual([]);
+  });
+
+  test('dismissing the kick does not choose the other server', async () => {
+    const rider = await kickFromTalkServer();
+
+    rider.sessions.disconnect(rider.serverId);
+
+    expect(await talk(rider)).toEqual([]);
+  });
+
+  test('the other server hears them once it is chosen', async () => {
+    const rider = await kickFromTalkServer();
+
+    rider.sessions.setTalkServers([rider.vanId]);
+
+    expect(await talk(rider)).toEqual([VAN_HOST]);
+  });
+
+  test('connecting again restores the choice', async () => {
+    const rider = await kickFromTalkServer();
+
+    rider.sessions.connect(rider.serverId);
+    await rider.advance(LOGIN_DURATION_MS);
+
+    expect(await talk(rider)).toEqual([ALPINE_HOST]);
+  });
+});
+
 test('the second server is heard', async () => {
   const rider = await joinRide(client);
   await rider.connect(VAN);
@@ -115,6 +154,14 @@ test('volume and mute of other riders persist after a reconnect', async () => {
   await reconnect(rider);
 
   expect((await listenTo(rider, 'Jonas'))[0].gain).toBe(1.5);
+  expect(await listenTo(rider, 'Mara')).toEqual([]);
+});
+
+test('a muted rider stays muted under a name in another letter case', async () => {
+  const rider = await joinRide(client);
+
+  await rider.sessions.setUserPref(rider.serverId, 'mara', {muted: true});
+
   expect(await listenTo(rider, 'Mara')).toEqual([]);
 });
 

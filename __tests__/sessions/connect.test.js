@@ -125,6 +125,27 @@ test('a failed session does not count toward the limit', async () => {
   expect(getSession(thirdId).state).toBe('connected');
 });
 
+test('a server that is connected after the only other one failed hears the rider', async () => {
+  const {connect, sessions} = await createIdleClient();
+  await connect({certFingerprint: null});
+
+  const vanId = await connect(VAN);
+
+  expect(sessions.store.getState().talkServerIds).toEqual([vanId]);
+});
+
+test('an exception from the network service fails the session', async () => {
+  const {connect, getSession, services} = await createIdleClient();
+  const error = new TypeError('invalid argument');
+  jest.spyOn(services.network, 'connectTls').mockImplementation(() => {
+    throw error;
+  });
+
+  const serverId = await connect();
+
+  expect(getSession(serverId)).toMatchObject({state: 'failed', error});
+});
+
 test('when the talk target is disconnected, the remaining server takes over', async () => {
   const {connect, serverId, sessions} = await createIdleRider();
   const vanId = await connect(VAN);

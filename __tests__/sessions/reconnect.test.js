@@ -1,7 +1,12 @@
-import {ALPINE_HOST} from '../../dev/fakeMumble';
+import {ALPINE_HOST, VAN_HOST, VAN_PORT} from '../../dev/fakeMumble';
 import {RETRY_INTERVAL_MS} from '../../src/sessions/retryPolicy';
 import {LOGIN_DURATION_MS} from '../support/createTestClient';
-import {RIDE_CHANNEL, createIdleClient, createIdleRider} from './support';
+import {
+  RIDE_CHANNEL,
+  createIdleClient,
+  createIdleRider,
+  joinRide,
+} from './support';
 
 const RECONNECT_MS = RETRY_INTERVAL_MS + LOGIN_DURATION_MS;
 const IN_RIDE_CHANNEL = {state: 'connected', channelId: RIDE_CHANNEL.id};
@@ -184,6 +189,11 @@ test.each([
     (controls, isOn) =>
       controls.setConnectError(ALPINE_HOST, isOn ? 'hostNotFound' : null),
   ],
+  [
+    'a socket that the system cannot open',
+    (controls, isOn) =>
+      controls.setConnectError(ALPINE_HOST, isOn ? 'internalError' : null),
+  ],
 ])('%s during a ride is retried', async (_title, setFault) => {
   const {advance, controls, getRideSession} = await createIdleRider();
   setFault(controls, true);
@@ -191,6 +201,39 @@ test.each([
   await advance(RECONNECT_MS);
 
   setFault(controls, false);
+  await advance(RECONNECT_MS);
+
+  expect(getRideSession()).toMatchObject(IN_RIDE_CHANNEL);
+});
+
+test('a keychain that is locked during a reconnect is read again', async () => {
+  const {advance, controls, services, getRideSession} = await createIdleRider();
+  jest
+    .spyOn(services.keychain, 'getSecret')
+    .mockRejectedValueOnce(new Error('locked'));
+  controls.dropLink();
+  await advance(RECONNECT_MS);
+  expect(getRideSession().error.code).toBe('keychainUnreadable');
+
+  await advance(RECONNECT_MS);
+
+  expect(getRideSession()).toMatchObject(IN_RIDE_CHANNEL);
+});
+
+test('a failed SRV lookup during a ride leads to the last target, not to another server on the typed address', async () => {
+  const client = await createIdleClient();
+  const {advance, controls} = client;
+  controls.setSrvRecords(VAN_HOST, [
+    {host: ALPINE_HOST, port: 64738, priority: 0, weight: 0},
+  ]);
+  const {getRideSession} = await joinRide(client, {
+    host: VAN_HOST,
+    port: VAN_PORT,
+    certFingerprint: controls.getFingerprint(ALPINE_HOST),
+  });
+
+  controls.setSrvRecords(VAN_HOST, []);
+  controls.dropLink();
   await advance(RECONNECT_MS);
 
   expect(getRideSession()).toMatchObject(IN_RIDE_CHANNEL);
@@ -240,6 +283,34 @@ describe('the autoban budget', () => {
 
     expect(waitMs).toBeGreaterThan(RETRY_INTERVAL_MS);
     expect(getRideSession()).toMatchObject(IN_RIDE_CHANNEL);
+  });
+
+  test('attempts that are cancelled during the SRV lookup are free', async () => {
+    const rider = await createIdleRider();
+    const resolveSrv = jest
+      .spyOn(rider.services.network, 'resolveSrv')
+      .mockReturnValue(new Promise(() => {}));
+    await flapNetwork(rider, 10);
+
+    resolveSrv.mockRestore();
+    await flapNetwork(rider, 1);
+
+    expect(rider.getRideSession()).toMatchObject(IN_RIDE_CHANNEL);
+  });
+
+  test('without budget, a link that outlasts a short loss of signal is kept', async () => {
+    const rider = await createIdleRider();
+    const {advance, controls, services} = rider;
+    await flapNetwork(rider, 7);
+
+    controls.silenceLink();
+    services.networkStatus.setStatus({isConnected: false});
+    await advance(3000);
+    controls.resumeLink();
+    services.networkStatus.setStatus({isConnected: true});
+    await advance(LOGIN_DURATION_MS);
+
+    expect(rider.getRideSession()).toMatchObject(IN_RIDE_CHANNEL);
   });
 
   test('without budget, a network change keeps the working link', async () => {

@@ -33,6 +33,7 @@ test.each([
   ['idle', {session: {state: 'failed'}}],
   ['connecting', {session: {state: 'connecting'}}],
   ['reconnecting', {session: {state: 'reconnecting'}, call: {isMuted: true}}],
+  ['notChosen', {talkServerIds: []}],
   ['deafened', {call: {isDeafened: true, isMuted: true}}],
   ['serverMuted', {session: {isServerMuted: true}}],
   ['noSpeak', {session: {channelId: 2}}],

@@ -92,3 +92,17 @@ test('the user can discard unreadable records and keep the others', async () => 
   expect(readRecords(device, SERVERS_KEY)).toEqual([server]);
   expect(problems.store.getState().unreadableKeys).toEqual([]);
 });
+
+test('discarding an unreadable proxy makes no server direct', async () => {
+  const {servers, proxies, problems} = await openWithText(
+    'leeward.proxies',
+    'damaged',
+  );
+  const {id} = await servers.add({...SERVER, proxyId: 'global'});
+
+  await problems.discardUnreadable();
+
+  expect(() => proxies.getProxyFor(servers.getById(id))).toThrow(
+    expect.objectContaining({code: 'proxyMissing'}),
+  );
+});

@@ -3,6 +3,7 @@ import {createAdmin} from './admin/createAdmin';
 import ControlChannel, {SILENCE_TIMEOUT_MS} from './control/ControlChannel';
 import PermissionPoller from './control/PermissionPoller';
 import RequestQueue from './control/RequestQueue';
+import SelfStateSender from './control/SelfStateSender';
 import {getUdpEndpoint} from './endpoints';
 import {
   createConnectionError,
@@ -10,7 +11,6 @@ import {
   createRejectError,
   createRemovalError,
 } from './errors';
-import SelfStateSender from './control/SelfStateSender';
 import ServerState from './state/ServerState';
 import VoiceLink from './voice/VoiceLink';
 import VoiceReceiver from './voice/VoiceReceiver';
@@ -88,6 +88,7 @@ export default class MumbleTransport extends EventEmitter {
     identity,
     expectedFingerprint = null,
     proxy = null,
+    fallbackEndpoint = null,
   }) {
     if (this.state !== 'idle') {
       throw new Error(`connect needs state idle, not ${this.state}`);
@@ -97,7 +98,14 @@ export default class MumbleTransport extends EventEmitter {
     this.state = 'connecting';
     this.emit('state', {state: 'connecting'});
     this.control
-      .connect({host, port, proxy, identity, expectedFingerprint})
+      .connect({
+        host,
+        port,
+        fallbackEndpoint,
+        proxy,
+        identity,
+        expectedFingerprint,
+      })
       .catch(error => this.close(error));
   }
 
@@ -133,6 +141,11 @@ export default class MumbleTransport extends EventEmitter {
     if (this.server.channels.get(channelId)?.hasUnloadedDescription) {
       this.control.send('RequestBlob', {channelDescription: [channelId]});
     }
+  }
+
+  /** Returns the `{host, port}` last dialled, or null before the SRV lookup has ended. */
+  getEndpoint() {
+    return this.control.endpoint;
   }
 
   getVoiceTransport() {

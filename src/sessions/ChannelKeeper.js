@@ -76,14 +76,15 @@ export default class ChannelKeeper {
     const path = this.linkPath;
     const {channelId, isComplete} = resolveChannelPath(view.channels, path);
     const error = await tryJoin(transport, view, channelId);
-    if (error && error.code !== 'permissionDenied') {
-      // The link stays pending, so the next login tries it again.
-      return createNotice('rejoinFailed', path, error);
+    // After a drop the link stays pending for the next login, as does a newer link.
+    if (error?.code !== 'connectionLost' && this.linkPath === path) {
+      this.linkPath = null;
     }
-    this.linkPath = null;
     this.clearFallback();
     if (error) {
-      return {code: 'permissionDenied', details: error.details};
+      return error.code === 'permissionDenied'
+        ? {code: error.code, details: error.details}
+        : createNotice('rejoinFailed', path, error);
     }
     return isComplete ? null : createNotice('channelNotFound', path);
   }
@@ -100,6 +101,8 @@ export default class ChannelKeeper {
     }
     this.fallbackChannelId = view.channelId;
     if (homeId === null) {
+      // The server may give a deleted channel's id to an unrelated one.
+      this.home.id = null;
       this.isHomeMissing = true;
       return createNotice('rejoinFailed', path);
     }
@@ -112,16 +115,21 @@ export default class ChannelKeeper {
   }
 }
 
-/** Resolves to the error of a failed join, or null. */
+/**
+ * Resolves to the error of a failed join, or null. Two request timeouts outlast
+ * the silence timeout, so a stalled link recovers or closes before this gives up.
+ */
 async function tryJoin(transport, view, channelId) {
-  try {
-    if (channelId !== view.channelId) {
-      await transport.joinChannel(channelId);
-    }
+  if (channelId === view.channelId) {
     return null;
-  } catch (error) {
-    return error;
   }
+  const joinOnce = () =>
+    transport.joinChannel(channelId).then(
+      () => null,
+      error => error,
+    );
+  const firstError = await joinOnce();
+  return firstError?.code === 'timeout' ? joinOnce() : firstError;
 }
 
 const createNotice = (code, path, error = null) => ({

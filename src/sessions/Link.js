@@ -9,10 +9,11 @@ const FORWARDED_EVENTS = ['speaking', 'voice', 'ping', 'config', 'reject'];
  * `roster` (later ones), `error` and FORWARDED_EVENTS, and nothing after `close()`.
  */
 export default class Link extends EventEmitter {
-  constructor({createTransport, budget}) {
+  constructor({createTransport, budget, fallbackEndpoint}) {
     super();
     this.createTransport = createTransport;
     this.budget = budget;
+    this.fallbackEndpoint = fallbackEndpoint;
     this.transport = null;
     this.settleAttempt = null;
     this.loginRoster = {};
@@ -46,11 +47,14 @@ export default class Link extends EventEmitter {
         this.settleAttempt(true);
         this.emit('login', login);
       } else if (state === 'closed' && error) {
-        this.settleAttempt(error.details.reachedServer);
+        this.settleAttempt(error.details?.reachedServer);
         this.emit('error', error);
       }
     });
-    this.transport.connect(options);
+    this.transport.connect({
+      ...options,
+      fallbackEndpoint: this.fallbackEndpoint,
+    });
   }
 
   /** The first roster is held back, because only the login tells which user is ours. */
@@ -65,8 +69,8 @@ export default class Link extends EventEmitter {
   close() {
     this.isClosed = true;
     this.removeAllListeners();
-    // An attempt that is cancelled midway may have reached the server.
-    this.settleAttempt?.(true);
+    // An attempt that is cancelled after its SRV lookup may have reached the server.
+    this.settleAttempt?.(this.transport.getEndpoint() !== null);
     this.transport?.disconnect();
   }
 }

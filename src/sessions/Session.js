@@ -35,6 +35,7 @@ export default class Session extends EventEmitter {
     this.hasLoggedIn = false;
     this.isSilenced = false;
     this.routeKey = null;
+    this.lastEndpoint = null;
     this.channelKeeper = new ChannelKeeper(lastChannelPath =>
       // If the write fails, only the next call misses the channel.
       storage.servers.update(serverId, {lastChannelPath}).catch(() => {}),
@@ -47,7 +48,12 @@ export default class Session extends EventEmitter {
 
   /** Returns the transport while connected, otherwise null. */
   getTransport() {
-    return this.snapshot.state === 'connected' ? this.link?.transport : null;
+    return this.snapshot.state === 'connected' ? this.getLinkTransport() : null;
+  }
+
+  /** Returns the transport during the login and rejoin too, for settings that must not be missed. */
+  getLinkTransport() {
+    return this.link?.transport ?? null;
   }
 
   update(changes) {
@@ -59,6 +65,7 @@ export default class Session extends EventEmitter {
   start() {
     this.closeLink();
     this.hasLoggedIn = false;
+    this.lastEndpoint = null;
     this.channelKeeper.restoreHome(this.getServer().lastChannelPath);
     this.routeKey = getRouteKey(this.storage, this.getServer());
     this.update({
@@ -87,18 +94,17 @@ export default class Session extends EventEmitter {
     if (this.snapshot.state === 'failed') {
       return;
     }
-    const error = new CodedError('connectionLost', 'the network changed');
-    if (!isConnected) {
-      if (this.link) {
-        this.handleLinkError(error);
-      }
-    } else if (this.getBudgetWaitMs(AUTOMATIC_ATTEMPT_LIMIT) === 0) {
-      // The server binds UDP to the first address, so a new network needs a new login.
-      if (this.snapshot.state === 'connected') {
-        this.handleLinkError(error);
-      }
-      this.attempt();
-    } else if (!this.link) {
+    // The server binds UDP to the first address, so a new network needs a new login.
+    // Without budget for one the link is kept, because it may survive the change.
+    const isLinkObsolete = isConnected
+      ? this.snapshot.state === 'connected'
+      : this.link !== null;
+    if (isLinkObsolete && this.getBudgetWaitMs(AUTOMATIC_ATTEMPT_LIMIT) === 0) {
+      this.handleLinkError(
+        new CodedError('connectionLost', 'the network changed'),
+      );
+    }
+    if (isConnected) {
       this.attemptWithin(AUTOMATIC_ATTEMPT_LIMIT);
     }
   }
@@ -136,7 +142,11 @@ export default class Session extends EventEmitter {
   attempt() {
     this.closeLink();
     const {createTransport} = this.services;
-    const link = new Link({createTransport, budget: this.budget});
+    const link = new Link({
+      createTransport,
+      budget: this.budget,
+      fallbackEndpoint: this.lastEndpoint,
+    });
     this.link = link;
     link.on('login', login => this.handleLogin(login));
     link.on('error', error => this.handleLinkError(error));
@@ -189,6 +199,7 @@ export default class Session extends EventEmitter {
     const {link} = this;
     const isRejoin = this.hasLoggedIn;
     this.hasLoggedIn = true;
+    this.lastEndpoint = link.transport.getEndpoint();
     this.applyServerChanges(login);
     this.emit('login', link.transport);
     const notice = await this.channelKeeper.enter(
@@ -208,6 +219,10 @@ export default class Session extends EventEmitter {
       error: null,
     });
     this.finishChannelEntry(notice);
+    // A link may have been opened during the rejoin.
+    if (this.channelKeeper.linkPath) {
+      this.enterChannel();
+    }
   }
 
   finishChannelEntry(notice) {

@@ -1,4 +1,4 @@
-export const ROOT_CHANNEL_ID = 0;
+import {ROOT_CHANNEL_ID} from '../mumble/constants';
 
 /** Returns the channel names from below the root down to `channelId`. */
 export function getChannelPath(channels, channelId) {

@@ -28,13 +28,14 @@ export function createSessions({storage, services}) {
   const budget = createAttemptBudget(scheduler);
   const speakers = createSpeakers({userPrefs: storage.userPrefs, events});
   let selfState = {selfMute: false, selfDeaf: false};
+  let chosenServerIds = [];
   let lastNetworkStatus = networkStatus.getStatus();
 
   function publish(choice = {}) {
     const items = [...sessions.values()].map(session => session.snapshot);
     store.setState({
       items,
-      ...getSelection(items, {...store.getState(), ...choice}),
+      ...getSelection(items, {...store.getState(), chosenServerIds, ...choice}),
     });
   }
 
@@ -70,6 +71,9 @@ export function createSessions({storage, services}) {
           `session count has reached MAX_SESSION_COUNT ${MAX_SESSION_COUNT}`,
         );
       }
+      if (liveItems.length === 0) {
+        chosenServerIds = [serverId];
+      }
       const session = sessions.get(serverId) ?? createSession(serverId);
       // A failed session moves to the end of the connection order.
       sessions.delete(serverId);
@@ -82,10 +86,21 @@ export function createSessions({storage, services}) {
     }
   }
 
+  function setTalkServers(serverIds) {
+    chosenServerIds = serverIds;
+    publish();
+  }
+
+  /** Leaving a talk target chooses the remaining server; dismissing a failed session does not. */
   function disconnect(serverId) {
+    const wasTalkTarget = store.getState().talkServerIds.includes(serverId);
     sessions.get(serverId)?.close();
     sessions.delete(serverId);
-    publish();
+    setTalkServers(
+      wasTalkTarget
+        ? [...sessions.keys()].filter(id => isLive(sessions.get(id).snapshot))
+        : chosenServerIds.filter(id => id !== serverId),
+    );
   }
 
   const disconnectAll = () => [...sessions.keys()].forEach(disconnect);
@@ -146,7 +161,7 @@ export function createSessions({storage, services}) {
     retryNow: serverId => sessions.get(serverId)?.retryNow(),
     dismissNotice: serverId => sessions.get(serverId)?.update({notice: null}),
     setActiveServer: activeServerId => publish({activeServerId}),
-    setTalkServers: talkServerIds => publish({talkServerIds}),
+    setTalkServers,
     getAdmin: serverId => findTransport(serverId)?.admin ?? null,
     requestChannelDescription: (serverId, channelId) =>
       findTransport(serverId)?.requestChannelDescription(channelId),
@@ -173,16 +188,15 @@ export function createSessions({storage, services}) {
     async setUserPref(serverId, userName, changes) {
       await storage.userPrefs.setPref(serverId, userName, changes);
       const session = sessions.get(serverId);
-      session?.link?.transport?.setUserPref(
-        userName,
-        storage.userPrefs.getPref(serverId, userName),
-      );
+      session
+        ?.getLinkTransport()
+        ?.setUserPref(userName, storage.userPrefs.getPref(serverId, userName));
       session?.emit('userPrefChange');
     },
 
     async setTokens(serverId, tokens) {
       await storage.servers.setTokens(serverId, tokens);
-      findTransport(serverId)?.setTokens(tokens);
+      sessions.get(serverId)?.getLinkTransport()?.setTokens(tokens);
     },
 
     /** Resolves to `{pingMs, userCount, maxUserCount}`, or null without a reply or when direct traffic is not allowed. */
@@ -204,7 +218,9 @@ export function createSessions({storage, services}) {
 
     setSelfState(state) {
       selfState = state;
-      sessions.forEach(session => session.getTransport()?.setSelfState(state));
+      sessions.forEach(session =>
+        session.getLinkTransport()?.setSelfState(state),
+      );
     },
 
     sendVoice(packet) {

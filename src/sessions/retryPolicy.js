@@ -11,14 +11,15 @@ const TRANSIENT_CODES = [
   'proxyUnreachable',
   'proxyTargetUnreachable',
 ];
-// Before the first login these indicate wrong settings. After it they indicate
-// the network, for example a captive portal or a resolver without signal.
+// Before the first login these indicate wrong settings. After it they indicate a
+// passing fault, for example a captive portal or a resolver without signal.
 const TRANSIENT_AFTER_LOGIN_CODES = [
   'hostNotFound',
   'tlsFailed',
   'protocolError',
   'proxyProtocol',
   'keychainUnreadable',
+  'internalError',
 ];
 const TRANSIENT_REJECT_TYPES = [
   'serverFull',

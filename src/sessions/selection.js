@@ -1,13 +1,15 @@
 import {isLive} from './snapshot';
 
 /**
- * Returns the shown server and the talk targets that remain valid for `items`.
- * Without a valid choice, the first live session is used.
+ * Returns the shown server and the talk targets for `items`. The talk targets
+ * are the live ones of `chosenServerIds`, so a failure never adds a listener.
  */
-export function getSelection(items, {activeServerId, talkServerIds}) {
+export function getSelection(
+  items,
+  {activeServerId, talkServerIds, chosenServerIds},
+) {
   const liveIds = items.filter(isLive).map(item => item.serverId);
-  const chosenIds = liveIds.filter(id => talkServerIds.includes(id));
-  const talkIds = chosenIds.length > 0 ? chosenIds : liveIds.slice(0, 1);
+  const talkIds = liveIds.filter(id => chosenServerIds.includes(id));
   return {
     activeServerId: liveIds.includes(activeServerId)
       ? activeServerId

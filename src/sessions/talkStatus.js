@@ -10,7 +10,7 @@ function getSpeakerNames(snapshots, speaking) {
   });
 }
 
-/** Returns the talk target that best describes whether the rider can be heard. */
+/** Returns the session that best describes whether the rider can be heard. */
 function getTalkSession({items, talkServerIds}) {
   const targets = items.filter(
     item => isLive(item) && talkServerIds.includes(item.serverId),
@@ -19,11 +19,12 @@ function getTalkSession({items, talkServerIds}) {
     targets.find(canBeHeard) ??
     targets.find(item => item.state === 'connected') ??
     targets[0] ??
+    items.find(isLive) ??
     null
   );
 }
 
-function getStatus({session, call, engine, speakerNames}) {
+function getStatus({session, talkServerIds, call, engine, speakerNames}) {
   if (!session) {
     return 'idle';
   }
@@ -32,6 +33,9 @@ function getStatus({session, call, engine, speakerNames}) {
   }
   if (call.isDeafened) {
     return 'deafened';
+  }
+  if (!talkServerIds.includes(session.serverId)) {
+    return 'notChosen';
   }
   if (session.isServerMuted) {
     return 'serverMuted';
@@ -56,12 +60,13 @@ function getStatus({session, call, engine, speakerNames}) {
  * window. Each argument is the state of the store of that name.
  */
 export function getTalkStatus({sessions, speaking, call, engine}) {
+  const {talkServerIds} = sessions;
   const session = getTalkSession(sessions);
   const speakerNames = call.isDeafened
     ? []
     : getSpeakerNames(sessions.items, speaking);
   return {
-    status: getStatus({session, call, engine, speakerNames}),
+    status: getStatus({session, talkServerIds, call, engine, speakerNames}),
     session,
     channelName: session?.channels.get(session.channelId)?.name ?? null,
     speakerNames,

@@ -9,6 +9,9 @@ import {
 } from './createCollection';
 import {createPasswords, getPasswordChanges} from './createPasswords';
 
+/** The `proxyId` of a server whose proxy may have been a discarded record. */
+const DISCARDED_PROXY_ID = 'discarded';
+
 /** Whether the traffic of `server` goes through `proxy`. */
 export const usesProxy = (server, proxy) =>
   server.proxyId === proxy.id ||
@@ -79,6 +82,24 @@ export function createProxies({table, serverTable, keychain, enqueue}) {
     await passwords.removePassword(id);
   }
 
+  /** An unreadable record may be the global proxy, whose servers must not become direct without it. */
+  async function prepareDiscard() {
+    if (
+      !table.hasUnreadableRecords() ||
+      getItems().some(item => item.isGlobal)
+    ) {
+      return;
+    }
+    const servers = await serverTable.read();
+    await serverTable.write(
+      servers.map(server =>
+        server.proxyId === GLOBAL_PROXY_ID
+          ? {...server, proxyId: DISCARDED_PROXY_ID}
+          : server,
+      ),
+    );
+  }
+
   /**
    * Returns the proxy of `server`, or null for a direct connection. Throws
    * `proxyMissing` when its proxy is deleted or may be an unreadable record.
@@ -101,6 +122,7 @@ export function createProxies({table, serverTable, keychain, enqueue}) {
     store: table.store,
     getById: id => getItems().find(proxy => proxy.id === id) ?? null,
     getProxyFor,
+    prepareDiscard: () => enqueue(prepareDiscard),
     add: values => enqueue(() => add(values)),
     update: (id, changes) => enqueue(() => update(id, changes)),
     remove: (id, options) => enqueue(() => remove(id, options)),

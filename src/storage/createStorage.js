@@ -44,6 +44,12 @@ export function createStorage({keyValueStore, keychain, certificates}) {
 
   const serverTable = addTable('servers', serverSchema);
   const userPrefTable = addTable('userPrefs', userPrefSchema);
+  const proxies = createProxies({
+    table: addTable('proxies', proxySchema),
+    serverTable,
+    keychain,
+    enqueue,
+  });
 
   return {
     async load() {
@@ -52,10 +58,12 @@ export function createStorage({keyValueStore, keychain, certificates}) {
     problems: {
       store: problemStore,
       /** Deletes invalid records on the user's request. The identity and later format versions stay. */
-      discardUnreadable: () =>
-        enqueue(() =>
+      async discardUnreadable() {
+        await proxies.prepareDiscard();
+        await enqueue(() =>
           Promise.all(tables.map(table => table.discardUnreadable())),
-        ),
+        );
+      },
     },
     servers: createServers({
       table: serverTable,
@@ -63,12 +71,7 @@ export function createStorage({keyValueStore, keychain, certificates}) {
       keychain,
       enqueue,
     }),
-    proxies: createProxies({
-      table: addTable('proxies', proxySchema),
-      serverTable,
-      keychain,
-      enqueue,
-    }),
+    proxies,
     userPrefs: createUserPrefs({table: userPrefTable, enqueue}),
     audioSettings: createSettings({
       table: addTable('audioSettings', audioSettingsSchema),

@@ -11,7 +11,8 @@ export function createTable({keyValueStore, key, schema, onReadable}) {
   let unreadableRecords = [];
   let loadError = new Error('load() has not completed');
 
-  const isFullyReadable = () => !loadError && unreadableRecords.length === 0;
+  const hasUnreadableRecords = () => unreadableRecords.length > 0;
+  const isFullyReadable = () => !loadError && !hasUnreadableRecords();
 
   async function load() {
     try {
@@ -49,7 +50,7 @@ export function createTable({keyValueStore, key, schema, onReadable}) {
   }
 
   async function discardUnreadable() {
-    if (unreadableRecords.length > 0) {
+    if (hasUnreadableRecords()) {
       await keyValueStore.setItem(key, encodeDocument(store.getState().items));
       unreadableRecords = [];
       onReadable(key, true);
@@ -62,6 +63,7 @@ export function createTable({keyValueStore, key, schema, onReadable}) {
     load,
     read,
     write,
+    hasUnreadableRecords,
     isFullyReadable,
     validate: values => validateRecord(schema, values),
   };

@@ -145,12 +145,10 @@ test('a flapping network does not trip the default autoban', async () => {
         sam.getSession().nextRetryAtMs,
     );
   }
-  // The server's window runs on real time, so the rider's tap stands in for the wait.
-  sam.sessions.retryNow(sam.serverId);
-  await waitUntil(
-    () =>
-      sam.getSession().state === 'connected' || sam.getSession().nextRetryAtMs,
-  );
+  // The server would reset this new connection if it had banned the address.
+  sam.sessions.disconnect(sam.serverId);
+  sam.sessions.connect(sam.serverId);
+  await waitUntil(() => sam.getSession().state !== 'connecting');
 
   expect(sam.getSession().state).toBe('connected');
 });

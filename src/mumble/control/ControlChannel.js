@@ -37,6 +37,7 @@ export default class ControlChannel {
       onClose,
     });
     this.socket = null;
+    this.endpoint = null;
     this.isOpen = false;
     this.isClosed = false;
     this.lastPingId = 0;
@@ -49,11 +50,12 @@ export default class ControlChannel {
     });
   }
 
-  async connect({host, port, proxy, identity, expectedFingerprint}) {
+  async connect({proxy, identity, expectedFingerprint, ...address}) {
+    const {host, port} = address;
     // With voice through the proxy nothing may go direct, DNS included.
     const endpoints = proxy?.voiceViaProxy
       ? [{host, port}]
-      : await resolveEndpoints(this.network, {host, port});
+      : await resolveEndpoints(this.network, address);
     if (!this.isClosed) {
       this.dial(endpoints, {proxy, identity, expectedFingerprint});
     }
@@ -95,6 +97,7 @@ export default class ControlChannel {
   }
 
   dial([endpoint, ...otherEndpoints], options) {
+    this.endpoint = endpoint;
     this.socket = this.network.connectTls(
       {...endpoint, ...options},
       {

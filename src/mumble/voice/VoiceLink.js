@@ -13,6 +13,9 @@ import UdpLink from './UdpLink';
 const MAX_MISSED_PING_COUNT = 3;
 export const UDP_PING_TIMEOUT_MS = 2000;
 
+/** The first round trip includes the rendering that follows a login, so it is measured again. */
+export const EARLY_PING_DELAY_MS = 1000;
+
 // The server sends voice by the path on which it last received voice. These two packets
 // select a path and reach no listener: one is empty, the other has an unregistered target.
 const SELECT_TUNNEL_PACKET = new Uint8Array(3);
@@ -63,10 +66,15 @@ export default class VoiceLink {
       () => this.sendPings(),
       PING_INTERVAL_MS,
     );
+    this.cancelEarlyPings = this.scheduler.setTimeout(() => {
+      this.sendTcpPing();
+      this.sendUdpPing();
+    }, EARLY_PING_DELAY_MS);
     this.sendPings();
   }
 
   close() {
+    this.cancelEarlyPings?.();
     this.cancelPings?.();
     this.cancelPingTimeout?.();
     this.queue.clear();
@@ -125,10 +133,7 @@ export default class VoiceLink {
     if (this.transport === 'tcp') {
       this.selectTunnel();
     }
-    const sentAtMs = this.getElapsedMs();
-    this.control.sendPing(this.getCounters(), reply =>
-      this.handleTcpPingReply(reply, sentAtMs),
-    );
+    this.sendTcpPing();
     this.sendUdpPing();
     this.cancelPingTimeout?.();
     this.cancelPingTimeout = this.scheduler.setTimeout(() => {
@@ -136,6 +141,13 @@ export default class VoiceLink {
         this.switchToTunnel();
       }
     }, UDP_PING_TIMEOUT_MS);
+  }
+
+  sendTcpPing() {
+    const sentAtMs = this.getElapsedMs();
+    this.control.sendPing(this.getCounters(), reply =>
+      this.handleTcpPingReply(reply, sentAtMs),
+    );
   }
 
   sendUdpPing() {

@@ -2,7 +2,7 @@ import SpeakingTracker from './SpeakingTracker';
 
 const DEFAULT_PREF = {muted: false, volumePct: 100};
 
-/** Applies the local mute and volume of each user to incoming voice. */
+/** Applies the local mute and volume of each user to incoming voice. Names ignore letter case, as on the server. */
 export default class VoiceReceiver {
   constructor({scheduler, users, onVoice, onSpeaking}) {
     Object.assign(this, {users, onVoice});
@@ -15,14 +15,14 @@ export default class VoiceReceiver {
 
   setUserPref(userName, {muted, volumePct}) {
     const previous = this.getUserPref(userName);
-    this.prefsByUserName.set(userName, {
+    this.prefsByUserName.set(userName.toLowerCase(), {
       muted: muted ?? previous.muted,
       volumePct: volumePct ?? previous.volumePct,
     });
   }
 
   getUserPref(userName) {
-    return this.prefsByUserName.get(userName) ?? DEFAULT_PREF;
+    return this.prefsByUserName.get(userName.toLowerCase()) ?? DEFAULT_PREF;
   }
 
   handlePacket(packet) {
