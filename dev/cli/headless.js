@@ -35,7 +35,7 @@ function runSession(client, {input, mode, startMs, endMs}) {
       resolve(hasConnected);
     }
     const cancelTimeout = scheduler.setTimeout(finish, endMs - startMs);
-    process.once('SIGINT', finish).once('SIGTERM', finish);
+    process.on('SIGINT', finish).on('SIGTERM', finish);
 
     client.connect(session => {
       printStatus(session);

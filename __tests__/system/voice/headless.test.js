@@ -42,7 +42,7 @@ function runHeadless(userInfo, options) {
   return {
     child,
     output,
-    exitCode: once(child, 'close').then(([code]) => code),
+    exitCode: once(child, 'close').then(([code, signal]) => code ?? signal),
     getStatuses: () => output.stdout.split('\n').slice(0, -1).map(JSON.parse),
   };
 }
