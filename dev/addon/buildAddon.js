@@ -13,6 +13,8 @@ const SOURCE_DIRECTORIES = [
 ];
 
 const COMPILER_FLAGS = [
+  // An event that arrives while the process exits must not abort it.
+  '-DNODE_API_SWALLOW_UNTHROWABLE_EXCEPTIONS',
   '-std=c++20',
   '-O1',
   '-shared',
