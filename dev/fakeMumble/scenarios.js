@@ -109,7 +109,7 @@ const CLUB = {
 };
 
 /** A tree with ten children per channel, and one rider in every few channels. */
-export function createLargeScenario(channelCount, riderCount) {
+function createLargeScenario(channelCount, riderCount) {
   return {
     host: LARGE_HOST,
     name: 'Grand Tour',

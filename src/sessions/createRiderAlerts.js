@@ -1,7 +1,7 @@
 import {createRiderPresence} from './createRiderPresence';
 
 export const RIDER_EVENT_DURATION_MS = 30000;
-export const RIDER_CUE_WINDOW_MS = 60000;
+const RIDER_CUE_WINDOW_MS = 60000;
 export const MAX_RIDER_CUE_COUNT = 4;
 const MIN_REPEAT_INTERVAL_MS = 2000;
 const CUE_NAMES = {lost: 'riderLost', back: 'riderBack'};

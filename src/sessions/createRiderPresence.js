@@ -1,6 +1,6 @@
 // A rider who changes network is back within this time, and is not announced.
 export const LOSS_GRACE_MS = 3000;
-export const RETURN_WINDOW_MS = 30 * 60 * 1000;
+const RETURN_WINDOW_MS = 30 * 60 * 1000;
 
 function getChannelRiderNames({users, channelId, ownSession}) {
   const riders = [...users.values()].filter(

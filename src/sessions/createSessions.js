@@ -9,7 +9,7 @@ import {getSelection} from './selection';
 import Session from './Session';
 import {canBeHeard, isLive} from './snapshot';
 
-export const MAX_SESSION_COUNT = 2;
+const MAX_SESSION_COUNT = 2;
 
 /**
  * All sessions, addressed by server id. `events` emits `cue` (name), `voice`

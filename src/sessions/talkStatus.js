@@ -11,7 +11,7 @@ function getSpeakerNames(snapshots, speaking) {
 }
 
 /** Returns the session that best describes whether the rider can be heard. */
-function getTalkSession({items, talkServerIds}) {
+export function getTalkSession({items, talkServerIds}) {
   const targets = items.filter(
     item => isLive(item) && talkServerIds.includes(item.serverId),
   );

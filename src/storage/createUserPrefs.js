@@ -1,6 +1,6 @@
 import {applyChanges} from './createCollection';
 
-export const DEFAULT_USER_PREF = Object.freeze({muted: false, volumePct: 100});
+const DEFAULT_USER_PREF = Object.freeze({muted: false, volumePct: 100});
 
 // Mumble user names are unique regardless of letter case.
 const findPref = (items, serverId, userName) =>

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import CodedError from '../utils/CodedError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const versionedSchema = z.object({version: z.int()});
 const documentSchema = z.object({

@@ -1,6 +1,6 @@
 // A default server accepts a burst of 5 and then 1 per second. Both values leave a margin.
 const BURST_MESSAGE_COUNT = 4;
-export const MESSAGE_INTERVAL_MS = 1100;
+const MESSAGE_INTERVAL_MS = 1100;
 
 /** Mirrors the leaky bucket with which the server silently drops excess messages. */
 export default class RateLimiter {

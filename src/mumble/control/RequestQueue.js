@@ -2,7 +2,7 @@ import CodedError from '../../utils/CodedError';
 import {createDenialError} from '../errors';
 import RateLimiter from './RateLimiter';
 
-export const REQUEST_TIMEOUT_MS = 10000;
+const REQUEST_TIMEOUT_MS = 10000;
 const MAX_ATTEMPT_COUNT = 3;
 
 /**

@@ -1,5 +1,5 @@
 const HEADER_LENGTH = 6;
-export const MAX_PAYLOAD_LENGTH = 0x7fffff;
+const MAX_PAYLOAD_LENGTH = 0x7fffff;
 
 /** A frame is a 16-bit type and a 32-bit length, both big-endian, then the payload. */
 export function encodeFrame(type, payload) {
