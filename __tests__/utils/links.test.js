@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 import linkStrings from '../../src/locales/en/links.json';
+import {formatAddress, parseAddress} from '../../src/utils/address';
 import {
-  formatAddress,
   formatProxyLink,
   formatServerLink,
   MAX_TEXT_LENGTH,
-  parseAddress,
   parseLink,
 } from '../../src/utils/links';
 
@@ -211,6 +210,7 @@ describe('parseAddress', () => {
     ['example.org : 50100', 'example.org', 50100],
     ['[2001:db8::1]:50100', '2001:db8::1', 50100],
     ['2001:0DB8::1', '2001:db8::1', null],
+    ['\u202a192.0.2.1:50100\u202c', '192.0.2.1', 50100],
   ])('parses %j', (text, host, port) => {
     expect(parseAddress(text)).toEqual({host, port});
   });

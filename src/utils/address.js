@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+import punycode from 'punycode/punycode.js';
 import CodedError from './CodedError';
 
 export const DEFAULT_PORT = 64738;
@@ -6,7 +7,16 @@ export const DEFAULT_PORT = 64738;
 const MAX_PORT = 65535;
 const MAX_HOST_LENGTH = 253;
 const HOST_NAME_PATTERN = /^[\w-]{1,63}(\.[\w-]{1,63})*\.?$/;
+// The Unicode blocks of letters, without those of punctuation, symbols and emoji.
+const INTERNATIONAL_NAME_PATTERN = /^[\w.\-\u00c0-\u1fff\u3040-\ud7af]+$/;
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const BRACKETED_ADDRESS_PATTERN = /^\[(.*)\](?::(.*))?$/;
+
+/** Removes the line-breaking hints and direction marks that messaging apps add to copied text. */
+export function removeInvisibleCharacters(text) {
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '');
+}
 
 /** Returns `text` as a port number, or throws `invalidPort`. */
 export function parsePort(text) {
@@ -34,9 +44,16 @@ function parseHost(text) {
   if (ipaddr.IPv6.isValid(text) && !text.includes('%')) {
     return ipaddr.IPv6.parse(text).toString();
   }
+  const name = text.normalize('NFKC').toLowerCase();
+  if (name.length <= MAX_HOST_LENGTH && INTERNATIONAL_NAME_PATTERN.test(name)) {
+    const asciiName = punycode.toASCII(name);
+    if (isNameOrIpv4(asciiName)) {
+      return asciiName;
+    }
+  }
   throw new CodedError(
     'invalidHost',
-    'host is neither an ASCII host name nor an IP address',
+    'host is neither a name nor an IP address',
   );
 }
 
@@ -50,9 +67,14 @@ function splitAddress(text) {
   return parts.length > 2 ? [text] : parts;
 }
 
-/** Parses `host`, `host:port`, `[v6]:port` or a bare IPv6 address into `{host, port}`; `port` is null when absent. */
+/**
+ * Parses `host`, `host:port`, `[v6]:port` or a bare IPv6 address into `{host, port}`. `port` is null
+ * when absent, and an international name is returned in its ASCII form.
+ */
 export function parseAddress(text) {
-  const [hostText, portText] = splitAddress(text.trim());
+  const [hostText, portText] = splitAddress(
+    removeInvisibleCharacters(text).trim(),
+  );
   return {
     host: parseHost(hostText.trim()),
     port: portText ? parsePort(portText.trim()) : null,

@@ -1,6 +1,7 @@
 import CodedError from './CodedError';
 import {parseLink} from './links';
-import {MAX_LABEL_LENGTH, proxyFormSchema, serverFormSchema} from './schemas';
+import {proxyFormSchema, serverFormSchema} from './schemas';
+import truncateLabel from './truncateLabel';
 
 // The confirmation sheet asks for the username, so a link need not hold a valid one.
 const LINK_SCHEMAS = {
@@ -14,10 +15,7 @@ const hasSameAddress = (record, link) =>
 /** Like parseLink, and also throws `invalidLogin` for credentials that the forms would refuse. */
 export function parseImportableLink(text) {
   const parsedLink = parseLink(text);
-  const link = {
-    ...parsedLink,
-    label: parsedLink.label.trim().slice(0, MAX_LABEL_LENGTH),
-  };
+  const link = {...parsedLink, label: truncateLabel(parsedLink.label)};
   const {error} = LINK_SCHEMAS[link.kind].safeParse(link);
   if (error) {
     const [fieldName] = error.issues[0].path;

@@ -1,5 +1,6 @@
 import {DEFAULT_PORT, formatAddress, parseAddress, parsePort} from './address';
 import CodedError from './CodedError';
+import extractLink from './extractLink';
 import {PROXY_TYPES} from './schemas';
 
 export {DEFAULT_PORT, formatAddress, parseAddress};
@@ -8,53 +9,6 @@ export const MAX_TEXT_LENGTH = 8192;
 
 // The desktop client refuses a link whose version is above its own.
 const MINIMUM_CLIENT_VERSION = '1.2.0';
-const SCHEME_PATTERN = /(mumble|leeward):\/\//i;
-const LAST_PARAMETER_PATTERN = /^.*[?&](title|version|fingerprint|voice)=/;
-const LINK_TERMINATOR_PATTERN = /[\s<>"“”«»`\u200b-\u200f\u202a-\u202e]/;
-const SENTENCE_PUNCTUATION = ".,;:!?'’*…";
-const OPENING_BRACKETS = {')': '(', ']': '['};
-
-const countOccurrences = (text, character) => text.split(character).length - 1;
-
-function trimSentencePunctuation(text) {
-  const surplusCounts = {};
-  for (const [closing, opening] of Object.entries(OPENING_BRACKETS)) {
-    surplusCounts[closing] =
-      countOccurrences(text, closing) - countOccurrences(text, opening);
-  }
-  let endIndex = text.length;
-  while (endIndex > 0) {
-    const character = text[endIndex - 1];
-    if (surplusCounts[character] > 0) {
-      surplusCounts[character]--;
-    } else if (!SENTENCE_PUNCTUATION.includes(character)) {
-      break;
-    }
-    endIndex--;
-  }
-  return text.slice(0, endIndex);
-}
-
-/**
- * Returns the scheme and the remainder of the first link in `text`. White space ends the link,
- * except before its last parameter, where it can only be an unencoded space inside a name.
- */
-function extractLink(text) {
-  const match = SCHEME_PATTERN.exec(text);
-  if (!match) {
-    throw new CodedError('notALink', 'text has no mumble or leeward link');
-  }
-  const [line] = text
-    .slice(match.index + match[0].length)
-    .trimStart()
-    .split(/[\r\n<>]|\s\S*:\/\//, 1);
-  const head = LAST_PARAMETER_PATTERN.exec(line)?.[0] ?? '';
-  const [tail] = line.slice(head.length).split(LINK_TERMINATOR_PATTERN, 1);
-  return {
-    scheme: match[1].toLowerCase(),
-    body: trimSentencePunctuation(head + tail),
-  };
-}
 
 function splitOnce(text, delimiter) {
   const index = text.indexOf(delimiter);
@@ -110,7 +64,9 @@ function parseServerLink(location, query) {
   const atIndex = authority.lastIndexOf('@');
   const userInfo = authority.slice(0, Math.max(atIndex, 0));
   const [username, password] = splitOnce(userInfo, ':');
-  const {host, port} = parseAddress(authority.slice(atIndex + 1));
+  const {host, port} = parseAddress(
+    decodeComponent(authority.slice(atIndex + 1)),
+  );
   const [fingerprint = null] = query
     .getValues('fingerprint')
     .map(parseFingerprint);

@@ -68,9 +68,14 @@ test('takes a pasted message when the camera is denied', async () => {
   expect(screen.getByText('example.org:50100')).toBeOnTheScreen();
 });
 
-test('takes a typed address without a scheme', async () => {
+test.each([
+  ' example.org:50100 ',
+  '[2001:db8::1]:50100',
+  'example.org/Ride',
+  'münchen.example',
+])('takes the typed address %j without a scheme', async text => {
   const app = await renderScanner('denied');
-  await app.fill('Link or address', ' example.org:50100 ');
+  await app.fill('Link or address', text);
 
   await app.press('Open link');
 

@@ -18,7 +18,7 @@ import {
   createDirectorySearch,
   MAX_QUERY_LENGTH,
 } from '../../utils/directorySearch';
-import {MAX_LABEL_LENGTH} from '../../utils/schemas';
+import truncateLabel from '../../utils/truncateLabel';
 import DirectoryRow from './DirectoryRow';
 
 const countReplies = results => [...results.values()].filter(Boolean).length;
@@ -65,7 +65,7 @@ const DirectoryList = ({entries, pingStore}) => {
   const renderRow = useCallback(
     ({item: entry}) => {
       const {host, port, name} = entry;
-      const prefill = {host, port, label: name.slice(0, MAX_LABEL_LENGTH)};
+      const prefill = {host, port, label: truncateLabel(name)};
       return (
         <DirectoryRow
           entry={entry}

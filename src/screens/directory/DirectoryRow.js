@@ -7,7 +7,7 @@ import Touchable from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
-import {formatAddress} from '../../utils/links';
+import {formatAddress} from '../../utils/address';
 
 const MAX_GOOD_PING_MS = 100;
 

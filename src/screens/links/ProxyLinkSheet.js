@@ -8,7 +8,7 @@ import {useSheet} from '../../context/SheetContext';
 import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
 import {findSavedProxy, saveProxyLink} from '../../utils/linkImport';
-import {formatAddress} from '../../utils/links';
+import {formatAddress} from '../../utils/address';
 import {PROXY_ICON} from '../proxies/proxyText';
 import FieldTable from './FieldTable';
 

@@ -18,7 +18,7 @@ import {
   getLinkConflicts,
   saveServerLink,
 } from '../../utils/linkImport';
-import {formatAddress} from '../../utils/links';
+import {formatAddress} from '../../utils/address';
 import {GLOBAL_PROXY_ID, serverFormSchema} from '../../utils/schemas';
 import useProxies from '../proxies/useProxies';
 import FieldTable from './FieldTable';

@@ -7,9 +7,10 @@ import {useApplication} from '../../context/ApplicationContext';
 import describeError from '../../utils/describeError';
 import {parseImportableLink} from '../../utils/linkImport';
 
-const BARE_ADDRESS_PATTERN = /^[\w-]+\.[\w.-]+(:\d+)?$/;
+// One word with a dot or colon inside, and no scheme.
+const BARE_ADDRESS_PATTERN = /^(?!.*:\/\/)\S*[.:]\S+$/;
 
-/** Typed text may also be a plain `host` or `host:port`. */
+/** Typed text may also be a link without its scheme, such as `host:port`. */
 function parseTypedText(text) {
   const isAddress = BARE_ADDRESS_PATTERN.test(text.trim());
   return parseImportableLink(isAddress ? `mumble://${text}` : text);
