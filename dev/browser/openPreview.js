@@ -49,7 +49,7 @@ export async function buildPreview() {
 }
 
 /** Starts Chromium with a synthesised sentence as its microphone. */
-export function launchBrowser() {
+export function launchBrowser(extraArguments = []) {
   const microphonePath = path.join(PROJECT_DIRECTORY, 'dev/audio/speech.wav');
   return chromium.launch({
     executablePath:
@@ -62,6 +62,7 @@ export function launchBrowser() {
       '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${microphonePath}`,
+      ...extraArguments,
     ],
   });
 }

@@ -4,12 +4,12 @@ import {parseArgs} from 'node:util';
 import {buildPreview, launchBrowser, openPreview} from '../browser/openPreview';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
-const ANIMATION_SETTLE_MS = 600;
+const ANIMATION_SETTLE_MS = 800;
 
 const {values: options} = parseArgs({
   options: {
     filter: {type: 'string', default: ''},
-    sizes: {type: 'string', default: '360x640,390x844,844x390,820x1180'},
+    sizes: {type: 'string', default: '390x844,360x640,844x390,820x1180'},
     themes: {type: 'string', default: 'dark,light'},
     'font-scale': {type: 'string', default: '1'},
     'pixel-ratio': {type: 'string', default: '1'},
@@ -31,26 +31,33 @@ function loadScenes(filterPattern) {
     .filter(scene => filterPattern.test(scene.name));
 }
 
-/** Sets the scene up once for each size, and switches the system theme on the open page. */
-async function captureScene(browser, url, {name, showScene}, size) {
+function parseSize(size) {
   const [width, height] = size.split('x').map(Number);
+  return {width, height};
+}
+
+/** Sets the scene up once, then resizes the open page and switches its system theme. */
+async function captureScene(browser, url, {name, showScene}) {
+  const sizes = options.sizes.split(',');
   const themes = options.themes.split(',');
   const preview = await openPreview(browser, url, {
-    width,
-    height,
+    ...parseSize(sizes[0]),
     theme: themes[0],
     deviceScaleFactor: Number(options['pixel-ratio']),
     parameters: {fontScale: options['font-scale']},
   });
   try {
     await showScene(preview);
-    for (const theme of themes) {
-      await preview.page.emulateMedia({colorScheme: theme});
-      await preview.page.waitForTimeout(ANIMATION_SETTLE_MS);
-      const fileName = `${name.replace('/', '-')}-${size}-${theme}.png`;
-      await preview.page.screenshot({
-        path: path.join(options['output-directory'], fileName),
-      });
+    for (const size of sizes) {
+      await preview.page.setViewportSize(parseSize(size));
+      for (const theme of themes) {
+        await preview.page.emulateMedia({colorScheme: theme});
+        await preview.page.waitForTimeout(ANIMATION_SETTLE_MS);
+        const fileName = `${name.replace('/', '-')}-${size}-${theme}.png`;
+        await preview.page.screenshot({
+          path: path.join(options['output-directory'], fileName),
+        });
+      }
     }
     if (preview.pageErrors.length > 0) {
       throw preview.pageErrors[0];
@@ -68,12 +75,10 @@ async function captureScenes() {
   const site = await buildPreview();
   const browser = await launchBrowser();
   for (const scene of scenes) {
-    for (const size of options.sizes.split(',')) {
-      await captureScene(browser, site.url, scene, size).catch(error => {
-        console.error(`${scene.name} at ${size} failed: ${error.message}`);
-        process.exitCode = 1;
-      });
-    }
+    await captureScene(browser, site.url, scene).catch(error => {
+      console.error(`${scene.name} failed: ${error.message}`);
+      process.exitCode = 1;
+    });
   }
   await browser.close();
   site.close();

@@ -9,8 +9,9 @@ import {
 import {useTheme} from '../context/ThemeContext';
 import useContentInsets from '../hooks/useContentInsets';
 import {sizes, spacing} from '../theme';
-import RecordingPill from '../screens/audio/RecordingPill';
+import DeferredMount from './DeferredMount';
 import Header from './Header';
+import RecordingPill from './RecordingPill';
 
 // On Android the activity shrinks the root view by the keyboard's height.
 const KEYBOARD_BEHAVIOR = Platform.select({ios: 'padding'});
@@ -59,11 +60,13 @@ const Screen = ({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[columnStyle, styles.scrollContent]}>
-            {children}
+            <DeferredMount>{children}</DeferredMount>
             {isFooterInline && footer}
           </ScrollView>
         ) : (
-          <View style={[columnStyle, styles.fill]}>{children}</View>
+          <View style={[columnStyle, styles.fill]}>
+            <DeferredMount>{children}</DeferredMount>
+          </View>
         )}
         {footer && !isFooterInline && (
           <View style={[columnStyle, styles.footer]}>{footer}</View>

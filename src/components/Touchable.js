@@ -1,46 +1,38 @@
 import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import Animated, {cubicBezier, useReducedMotion} from 'react-native-reanimated';
 
-const PRESSED_SCALE = 0.97;
-const SPRING = {duration: 150, dampingRatio: 0.8};
+// A transition costs less to mount than a shared value, and a screen has dozens of these.
+const SPRING = {
+  transitionProperty: 'transform',
+  transitionDuration: 160,
+  transitionTimingFunction: cubicBezier(0.3, 1.5, 0.6, 1),
+};
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** A pressable that dims and springs. Reanimated skips the spring under reduced motion. */
+/** A pressable that dims and, unless motion is reduced, springs. */
 const Touchable = ({style, disabled, onPressIn, onPressOut, ...props}) => {
   const [isPressed, setIsPressed] = useState(false);
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.value}],
-  }));
-
-  const showPress = isDown => {
-    setIsPressed(isDown);
-    scale.value = withSpring(isDown ? PRESSED_SCALE : 1, SPRING);
-  };
-
+  const isMotionReduced = useReducedMotion();
   return (
     <AnimatedPressable
       role="button"
       disabled={disabled}
       onPressIn={event => {
         onPressIn?.(event);
-        showPress(true);
+        setIsPressed(true);
       }}
       onPressOut={event => {
         onPressOut?.(event);
-        showPress(false);
+        setIsPressed(false);
       }}
       style={[
-        isPressed && styles.pressed,
+        SPRING,
+        isPressed && styles.dimmed,
+        isPressed && !isMotionReduced ? styles.shrunk : styles.fullSize,
         style,
         disabled && styles.disabled,
-        scaleStyle,
       ]}
       {...props}
     />
@@ -48,7 +40,9 @@ const Touchable = ({style, disabled, onPressIn, onPressOut, ...props}) => {
 };
 
 const styles = StyleSheet.create({
-  pressed: {opacity: 0.85},
+  dimmed: {opacity: 0.85},
+  shrunk: {transform: [{scale: 0.97}]},
+  fullSize: {transform: [{scale: 1}]},
   disabled: {opacity: 0.45},
 });
 

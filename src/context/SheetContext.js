@@ -1,6 +1,7 @@
 import {
   createContext,
   Fragment,
+  startTransition,
   useContext,
   useMemo,
   useRef,
@@ -21,7 +22,8 @@ export const SheetProvider = ({children}) => {
     const replaceSheet = nextSheet => {
       const previousSheet = openSheetRef.current;
       openSheetRef.current = nextSheet;
-      setOpenSheet(nextSheet);
+      // A transition renders in slices, between which audio runs.
+      startTransition(() => setOpenSheet(nextSheet));
       previousSheet?.onClose?.();
     };
     return {

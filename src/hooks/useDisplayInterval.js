@@ -1,18 +1,18 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
-import useIsForeground from './useIsForeground';
+import {useCallback, useEffect, useRef} from 'react';
+import useVisibleEffect from './useVisibleEffect';
 
 /** Calls `callback` at once and then every `intervalMs`, only while the screen is visible. */
 export default function useDisplayInterval(callback, intervalMs) {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const onTick = useEffectEvent(callback);
-
+  const callbackRef = useRef(callback);
   useEffect(() => {
-    if (isFocused && isForeground) {
-      onTick();
-      const timer = setInterval(() => onTick(), intervalMs);
+    callbackRef.current = callback;
+  });
+
+  useVisibleEffect(
+    useCallback(() => {
+      callbackRef.current();
+      const timer = setInterval(() => callbackRef.current(), intervalMs);
       return () => clearInterval(timer);
-    }
-  }, [isFocused, isForeground, intervalMs]);
+    }, [intervalMs]),
+  );
 }

@@ -12,6 +12,7 @@ const APPEARANCES = {
   muted: {tone: 'danger', icon: 'microphone-off'},
   deafened: {tone: 'danger', icon: 'headphones-off'},
   listenOnly: {tone: 'neutral', icon: 'microphone-off'},
+  notChosen: {tone: 'neutral', icon: 'microphone-off'},
   noSpeak: {tone: 'neutral', icon: 'lock'},
   serverMuted: {tone: 'danger', icon: 'microphone-off'},
   receiving: {tone: 'success', icon: 'volume-high'},

@@ -1,13 +1,12 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SOUND_CHECK_MS} from '../../audio/createSoundCheck';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
-import useIsForeground from '../../hooks/useIsForeground';
 import useStore from '../../hooks/useStore';
+import useVisibleEffect from '../../hooks/useVisibleEffect';
 import {isAllowed} from '../../ride/createPermissions';
 
 const PHASE_APPEARANCES = {
@@ -20,16 +19,10 @@ const SoundCheck = () => {
   const runAction = useAction();
   const {client, ride} = useApplication();
   const {engine} = client;
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
   const phase = useStore(engine.store, state => state.soundCheck);
   const wasSilent = useStore(engine.store, state => state.wasSoundCheckSilent);
 
-  useEffect(() => {
-    if (isFocused && isForeground) {
-      return () => engine.stopSoundCheck();
-    }
-  }, [engine, isFocused, isForeground]);
+  useVisibleEffect(useCallback(() => engine.stopSoundCheck, [engine]));
 
   const startSoundCheck = async () => {
     if (isAllowed(await ride.permissions.request('microphone'))) {

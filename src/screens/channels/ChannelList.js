@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSession} from '../../hooks/useSessions';
 import {spacing} from '../../theme';
@@ -24,10 +24,12 @@ const ChannelList = ({serverId, header}) => {
       isStale: session.state !== 'connected',
     })) ?? NO_TREE;
   const [expandedById, setExpandedById] = useState({});
-  const rows = useMemo(
+  const latestRows = useMemo(
     () => buildChannelRows({channels, users, ownChannelId, expandedById}),
     [channels, users, ownChannelId, expandedById],
   );
+  // Rendered in slices, so a busy server's changes never hold up audio.
+  const rows = useDeferredValue(latestRows);
   const [ownRowIndex] = useState(() => rows.findIndex(row => row.isOwn));
 
   const setExpanded = useCallback(
@@ -57,6 +59,7 @@ const ChannelList = ({serverId, header}) => {
 
   return (
     <FlashList
+      testID="channel-list"
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}

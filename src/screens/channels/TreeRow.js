@@ -11,12 +11,14 @@ const TreeRow = ({depth, isOwn, isFirst, isLast, isStale, children}) => {
     <View
       style={{paddingLeft: Math.min(depth, MAX_INDENTED_DEPTH) * spacing.lg}}>
       <View
+        testID="tree-row"
         style={[
           styles.row,
           isOwn && {
             backgroundColor: colors.surface,
             borderColor: isStale ? colors.warning : colors.accent,
           },
+          isOwn && !isLast && styles.joined,
           isOwn && isFirst && styles.top,
           isOwn && isLast && styles.bottom,
         ]}>
@@ -34,6 +36,8 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderRightWidth: 2,
   },
+  // The list rounds row positions, which would leave a seam.
+  joined: {marginBottom: -1},
   top: {
     borderTopWidth: 2,
     borderTopLeftRadius: radii.card,

@@ -10,35 +10,37 @@ const compareChannels = (first, second) =>
 
 function groupBy(items, key) {
   const groups = new Map();
-  for (const item of items) {
+  items.forEach(item => {
     const group = groups.get(item[key]);
     if (group) {
       group.push(item);
     } else {
       groups.set(item[key], [item]);
     }
-  }
+  });
   return groups;
 }
 
-/** Returns `channelId` and its ancestors. A server that reports a cycle ends the walk. */
+/** Returns `channelId` and its ancestors. The transport admits no cycle. */
 function getLineage(channels, channelId) {
-  const ids = new Set();
-  let channel = channels.get(channelId);
-  while (channel && !ids.has(channel.id)) {
-    ids.add(channel.id);
-    channel = channels.get(channel.parentId);
+  const ids = [];
+  for (
+    let channel = channels.get(channelId);
+    channel;
+    channel = channels.get(channel.parentId)
+  ) {
+    ids.push(channel.id);
   }
   return ids;
 }
 
 function countUsersBelow(channels, usersByChannel) {
   const counts = new Map();
-  for (const [channelId, users] of usersByChannel) {
-    for (const id of getLineage(channels, channelId)) {
-      counts.set(id, (counts.get(id) ?? 0) + users.length);
-    }
-  }
+  usersByChannel.forEach((users, channelId) =>
+    getLineage(channels, channelId).forEach(id =>
+      counts.set(id, (counts.get(id) ?? 0) + users.length),
+    ),
+  );
   return counts;
 }
 
@@ -59,8 +61,8 @@ export function buildChannelRows({
   ownChannelId,
   expandedById,
 }) {
-  const childrenByParent = groupBy(channels.values(), 'parentId');
-  const usersByChannel = groupBy(users.values(), 'channelId');
+  const childrenByParent = groupBy(channels, 'parentId');
+  const usersByChannel = groupBy(users, 'channelId');
   const userCounts = countUsersBelow(channels, usersByChannel);
   const ownLineage = getLineage(channels, ownChannelId);
   const root = channels.get(ROOT_CHANNEL_ID);
@@ -75,7 +77,7 @@ export function buildChannelRows({
     const children = childrenByParent.get(id) ?? [];
     const members = usersByChannel.get(id) ?? [];
     const isExpanded =
-      expandedById[id] ?? (isRoot ? isOwn : ownLineage.has(id));
+      expandedById[id] ?? (isRoot ? isOwn : ownLineage.includes(id));
     const listedMembers = isExpanded ? members.sort(compareNames) : [];
 
     rows.push({
@@ -101,9 +103,7 @@ export function buildChannelRows({
     );
     if (isRoot || isExpanded) {
       for (const child of children.sort(compareChannels).reverse()) {
-        if (child !== root) {
-          pending.push({channel: child, depth: isRoot ? 0 : depth + 1});
-        }
+        pending.push({channel: child, depth: isRoot ? 0 : depth + 1});
       }
     }
   }

@@ -2,21 +2,25 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import LevelMeter from '../../components/LevelMeter';
 import Pill from '../../components/Pill';
+import RecordingPill from '../../components/RecordingPill';
 import {useApplication} from '../../context/ApplicationContext';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import {MODE_ICONS} from '../../utils/talkPresentation';
-import RecordingPill from '../audio/RecordingPill';
 import RoutePill from '../device/RoutePill';
 
 const MAX_TEXT_SCALE = 1.1;
 
 /** The level meter, and the transmit mode, noise profile and audio route in use. */
-const MicrophoneStatus = ({isTransmitting}) => {
+const MicrophoneStatus = () => {
   const {t} = useTranslation();
   const {client} = useApplication();
   const {mode, profile} = useStore(client.storage.audioSettings.store);
   const autoChosen = useStore(client.engine.store, state => state.autoChosen);
+  const isTransmitting = useStore(
+    client.engine.store,
+    state => state.isTransmitting,
+  );
   const isCapturing = useStore(client.engine.store, state => state.isCapturing);
   return (
     <>

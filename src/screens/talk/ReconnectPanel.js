@@ -8,15 +8,20 @@ import {useTheme} from '../../context/ThemeContext';
 import {radii, spacing} from '../../theme';
 import describeError from '../../utils/describeError';
 import CountdownRing from './CountdownRing';
+import useTalk from './useTalk';
 
 const MIN_STACKED_HEIGHT = 360;
 const RING_SIZES = {stacked: 168, inline: 88};
 
-const ReconnectPanel = ({talk}) => {
+const ReconnectPanel = () => {
+  const talk = useTalk();
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {sessions} = useApplication().client;
   const [isStacked, setIsStacked] = useState(true);
+  if (!talk.session) {
+    return null;
+  }
   const {serverId, nextRetryAtMs, retryDelayMs, error} = talk.session;
   const align = isStacked ? 'center' : 'left';
 

@@ -5,12 +5,14 @@ import Icon from '../../components/Icon';
 import {useTheme} from '../../context/ThemeContext';
 import {radii, spacing, tones} from '../../theme';
 import TalkButton from './TalkButton';
+import useTalk from './useTalk';
 
 const ICON_SIZE = moderateScale(88);
 const LONG_HEADLINE_LENGTH = 12;
 
 /** The talk key and the state in one: colour, icon and word together. */
-const TalkPanel = ({talk}) => {
+const TalkPanel = () => {
+  const talk = useTalk();
   const {colors} = useTheme();
   const {foreground, background} = tones[talk.tone];
   const isFilled = talk.tone === 'primary' || talk.tone === 'transmitting';

@@ -4,6 +4,8 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Screen from '../../components/Screen';
 import SessionPill from '../../components/SessionPill';
 import {useTheme} from '../../context/ThemeContext';
+import {useSessions} from '../../hooks/useSessions';
+import {getTalkSession} from '../../sessions/talkStatus';
 import {spacing} from '../../theme';
 import DegradedStagesBanner from '../audio/DegradedStagesBanner';
 import CallBanners from './CallBanners';
@@ -13,7 +15,6 @@ import ReconnectPanel from './ReconnectPanel';
 import Roster from './Roster';
 import TalkPanel from './TalkPanel';
 import TalkTargets from './TalkTargets';
-import useTalk from './useTalk';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 
@@ -21,10 +22,15 @@ const TalkScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {isWide} = useTheme();
   const {width, height} = useWindowDimensions();
-  const talk = useTalk();
-  const {session} = talk;
-  const isEnded = session === null;
-  const isLinkUp = session?.state === 'connected';
+  const {serverId, channelName, isLinkUp} = useSessions(state => {
+    const session = getTalkSession(state);
+    return {
+      serverId: session?.serverId,
+      channelName: session?.channels.get(session.channelId)?.name,
+      isLinkUp: session?.state === 'connected',
+    };
+  });
+  const isEnded = !serverId;
 
   useEffect(() => {
     if (isEnded) {
@@ -32,36 +38,27 @@ const TalkScreen = ({navigation}) => {
     }
   }, [isEnded, navigation]);
 
-  const panel = isLinkUp ? (
-    <TalkPanel talk={talk} />
-  ) : (
-    session && <ReconnectPanel talk={talk} />
-  );
+  const panel = isLinkUp ? <TalkPanel /> : <ReconnectPanel />;
   const context = (
     <>
       <CallBanners />
       <DegradedStagesBanner />
-      <Roster
-        serverId={session?.serverId}
-        isCompact={height < COMPACT_WINDOW_HEIGHT}
-      />
+      <Roster serverId={serverId} isCompact={height < COMPACT_WINDOW_HEIGHT} />
       <TalkTargets />
     </>
   );
   const controls = (
     <>
-      {isLinkUp && (
-        <MicrophoneStatus isTransmitting={talk.status === 'transmitting'} />
-      )}
+      {isLinkUp && <MicrophoneStatus />}
       <CallControls />
     </>
   );
 
   return (
     <Screen
-      title={talk.channelName ?? t('talk.title')}
+      title={channelName ?? t('talk.title')}
       backIcon="chevron-down"
-      headerRight={<SessionPill serverId={session?.serverId} />}
+      headerRight={<SessionPill serverId={serverId} />}
       isScrollable={false}
       isFullWidth>
       {isWide && width > height ? (

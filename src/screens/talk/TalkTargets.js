@@ -7,13 +7,13 @@ import getServerName from '../../utils/getServerName';
 
 const BOTH = 'both';
 
-/** Chooses which of two connected servers hears the rider. */
+/** Chooses which connected server hears the rider, unless there is one and it already does. */
 const TalkTargets = () => {
   const {t} = useTranslation();
   const {sessions} = useApplication().client;
   const servers = useLiveServers();
   const talkServerIds = useSessions(state => state.talkServerIds);
-  if (servers.length < 2) {
+  if (servers.length < 2 && talkServerIds.length === servers.length) {
     return null;
   }
   return (
@@ -26,7 +26,7 @@ const TalkTargets = () => {
             value: server.id,
             label: getServerName(server),
           })),
-          {value: BOTH, label: t('talk.both')},
+          ...(servers.length > 1 ? [{value: BOTH, label: t('talk.both')}] : []),
         ]}
         value={talkServerIds.length > 1 ? BOTH : talkServerIds[0]}
         onChange={value =>

@@ -1,9 +1,8 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {createStore} from 'zustand/vanilla';
 import {useApplication} from '../../../context/ApplicationContext';
 import useDisplayInterval from '../../../hooks/useDisplayInterval';
-import useIsForeground from '../../../hooks/useIsForeground';
+import useVisibleEffect from '../../../hooks/useVisibleEffect';
 
 const REFRESH_INTERVAL_MS = 125;
 
@@ -11,18 +10,17 @@ const REFRESH_INTERVAL_MS = 125;
 export default function useDiagnosticsStore() {
   const {client, services} = useApplication();
   const {engine} = client;
-  const isForeground = useIsForeground();
   const readDiagnostics = () => ({
     ...engine.getDiagnostics(),
     nowMs: services.scheduler.getTimeMs(),
   });
   const [store] = useState(() => createStore(readDiagnostics));
 
-  useFocusEffect(
+  useVisibleEffect(
     useCallback(() => {
-      engine.setDiagnosticsEnabled(isForeground);
+      engine.setDiagnosticsEnabled(true);
       return () => engine.setDiagnosticsEnabled(false);
-    }, [engine, isForeground]),
+    }, [engine]),
   );
   useDisplayInterval(
     () => store.setState(readDiagnostics()),

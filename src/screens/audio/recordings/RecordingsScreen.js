@@ -1,12 +1,12 @@
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import {useApplication} from '../../../context/ApplicationContext';
 import {useToast} from '../../../context/ToastContext';
-import useIsForeground from '../../../hooks/useIsForeground';
 import useStore from '../../../hooks/useStore';
+import useVisibleEffect from '../../../hooks/useVisibleEffect';
 import describeError from '../../../utils/describeError';
 import RecorderCard from './RecorderCard';
 import RecordingCard from './RecordingCard';
@@ -14,16 +14,12 @@ import RecordingCard from './RecordingCard';
 const RecordingsScreen = () => {
   const {t} = useTranslation();
   const showToast = useToast();
-  const isForeground = useIsForeground();
   const {recorder, storage} = useApplication().client;
   const items = useStore(storage.recordings.store, state => state.items);
   const activeId = useStore(recorder.store, state => state.recordingId);
   const newestFirst = items.filter(({id}) => id !== activeId).reverse();
 
-  useEffect(
-    () => (isForeground ? recorder.stopPlayback : undefined),
-    [recorder, isForeground],
-  );
+  useVisibleEffect(useCallback(() => recorder.stopPlayback, [recorder]));
 
   useEffect(
     () =>

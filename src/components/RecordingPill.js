@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Pill from '../../components/Pill';
-import Touchable from '../../components/Touchable';
-import {useApplication} from '../../context/ApplicationContext';
-import useStore from '../../hooks/useStore';
+import Pill from './Pill';
+import Touchable from './Touchable';
+import {useApplication} from '../context/ApplicationContext';
+import useStore from '../hooks/useStore';
 
 /** Extends the 28 dp pill to a 48 dp target. */
 const HIT_SLOP = 10;
