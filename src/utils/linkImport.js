@@ -1,3 +1,4 @@
+import {appendToken} from './accessTokens';
 import CodedError from './CodedError';
 import {parseLink} from './links';
 import {proxyFormSchema, serverFormSchema} from './schemas';
@@ -96,9 +97,10 @@ export async function saveServerLink(client, link, savedServer, choices) {
     : await addServer(storage, link, choices);
   if (link.tokens.length > 0) {
     const savedTokens = await storage.servers.getTokens(server.id);
-    await sessions.setTokens(server.id, [
-      ...new Set([...savedTokens, ...link.tokens]),
-    ]);
+    await sessions.setTokens(
+      server.id,
+      link.tokens.reduce(appendToken, savedTokens),
+    );
   }
   return server;
 }

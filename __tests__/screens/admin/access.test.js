@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {PERMISSIONS} from '../../../src/mumble/permissions';
 import {renderAdmin} from './renderAdmin';
 
+const SUNDAY_RIDE = {channelId: 1};
 const CAFE = {channelId: 2};
 const ANNOUNCEMENTS = {channelId: 3};
 const MARSHALS_RULE = 'Group “marshals”';
@@ -15,6 +16,26 @@ async function getOwnEntries(app, channel) {
 }
 
 describe('rules', () => {
+  test('warns that a new password silences the riders in the channel', async () => {
+    const app = await renderAdmin('AccessRules', SUNDAY_RIDE);
+    await app.press('Channel password');
+
+    await app.fill('Password', 'espresso');
+
+    expect(screen.getByText(/4 riders .* can't speak/)).toBeOnTheScreen();
+  });
+
+  test('marks the list as outdated until it has been read again', async () => {
+    const app = await renderAdmin('AccessRules', CAFE);
+    const admin = app.client.sessions.getAdmin(app.serverId);
+    await app.press('Add rule');
+    jest.spyOn(admin, 'getAcl').mockReturnValue(new Promise(() => {}));
+
+    await app.pressAndWait('Speak: Deny', 'Save rule');
+
+    expect(screen.getByText('Updating')).toBeOnTheScreen();
+  });
+
   test('marks inherited rules', async () => {
     await renderAdmin('AccessRules', ANNOUNCEMENTS);
 
@@ -114,6 +135,38 @@ describe('groups', () => {
     await app.pressAndWait('Add member', 'Mara');
 
     expect(await getMemberNames(app)).toEqual(['Ana', 'Jonas', 'Mara']);
+  });
+
+  test('looks a typed name up in its registered letter case', async () => {
+    const app = await renderMarshals();
+    const admin = app.client.sessions.getAdmin(app.serverId);
+    const findRegisteredUser = jest.spyOn(admin, 'findRegisteredUser');
+    await app.pressAndWait('Add member');
+    await app.fill('Registered name', 'mARA');
+
+    await app.pressAndWait('Choose this name');
+
+    expect(findRegisteredUser).toHaveBeenCalledWith('Mara');
+  });
+
+  test.each([
+    ['leaving', 'Remove Sam'],
+    ['deleting', 'Delete group'],
+  ])('warns an admin before %s their own group', async (_, action) => {
+    const app = await renderAdmin();
+    const {session} = app.findUser('Sam');
+    const userId = await app.request(admin => admin.registerUser(session));
+    await app.request(admin => admin.addGroupMember(0, 'admin', userId));
+    await app.navigate('Group', {
+      serverId: app.serverId,
+      ...ROOT,
+      name: 'admin',
+    });
+    await app.waitForServer();
+
+    await app.press(action);
+
+    expect(screen.getByText(/may not be able to undo/)).toBeOnTheScreen();
   });
 
   test('explains that an unregistered rider cannot be added', async () => {

@@ -84,6 +84,17 @@ test('moves a rider', async () => {
   expect(app.findUser('Rui').channelId).toBe(app.findChannel('Café stop').id);
 });
 
+test('confirms a move, which takes the rider out of view', async () => {
+  const app = await renderRide();
+
+  await app.press('Rui');
+  await app.press('Move to a channel');
+  await app.press('Café stop');
+  await app.advance(1000);
+
+  expect(screen.getByText('Rui is now in Café stop')).toBeOnTheScreen();
+});
+
 test.each([
   ['Rui', 'Rui'],
   ['Sam', /^Sam/],

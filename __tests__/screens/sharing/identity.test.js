@@ -57,6 +57,16 @@ test('imports a file without a password after a confirmation', async () => {
   expect(await getIdentity(app)).toEqual(identity);
 });
 
+test('names the fingerprint of the identity that it would import', async () => {
+  const app = await renderIdentity();
+
+  const {certificatePem} = await pickIdentityFile(app, '');
+
+  const {sha1} = await app.services.certificates.describe(certificatePem);
+  const expectedText = `starts with ${sha1.slice(0, 4).toUpperCase()}`;
+  expect(screen.getByText(expectedText, {exact: false})).toBeOnTheScreen();
+});
+
 test('keeps the identity when the replacement is cancelled', async () => {
   const app = await renderIdentity();
   const identity = await getIdentity(app);

@@ -58,6 +58,15 @@ test.each([
   expect(await copyLink(app)).toMatchObject(expectedFields);
 });
 
+test('shows a channel password only while the link holds it', async () => {
+  const app = await renderServerShare();
+  expect(screen.queryByText(/hairpin/)).toBeNull();
+
+  await app.press('Include channel password');
+
+  expect(screen.getByText(/hairpin/)).toBeOnTheScreen();
+});
+
 test("a channel's link leads to that channel", async () => {
   const app = await renderServerShare({channelId: 2});
 

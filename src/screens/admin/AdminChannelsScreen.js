@@ -4,6 +4,7 @@ import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 import SheetHeader from '../../components/SheetHeader';
 import {useSheet} from '../../context/SheetContext';
+import {useTheme} from '../../context/ThemeContext';
 import {useSession} from '../../hooks/useSessions';
 import {ROOT_CHANNEL_ID} from '../../mumble/constants';
 import {getChannelRights, getServerRights} from '../../utils/adminRights';
@@ -18,6 +19,7 @@ const AdminChannelsScreen = ({navigation, route}) => {
   const {serverId} = route.params;
   const {t} = useTranslation();
   const {showSheet} = useSheet();
+  const {isLargeText} = useTheme();
   const allRows = useChannelRows(serverId);
   const rows = useSession(serverId, session =>
     allRows.filter(({channel}) => {
@@ -32,9 +34,10 @@ const AdminChannelsScreen = ({navigation, route}) => {
 
   const renderRow = ({channel, location}) => {
     const isRoot = channel.id === ROOT_CHANNEL_ID;
+    const icon = isRoot ? 'home' : 'pound';
     return (
       <ListRow
-        icon={isRoot ? 'home' : 'pound'}
+        icon={isLargeText ? null : icon}
         title={channel.name}
         subtitle={isRoot ? t('admin.channel.root') : location}
         right={

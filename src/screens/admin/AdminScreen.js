@@ -66,8 +66,12 @@ const AdminScreen = ({serverId, isAllowed, query, title, ...screenProps}) => {
     <Screen
       title={title}
       headerRight={
-        query?.isWriting && (
-          <Pill icon="sync" tone="warning" label={t('admin.saving')} />
+        (query?.isWriting || query?.isReading) && (
+          <Pill
+            icon="sync"
+            tone="warning"
+            label={t(query.isWriting ? 'admin.saving' : 'admin.updating')}
+          />
         )
       }
       {...screenProps}

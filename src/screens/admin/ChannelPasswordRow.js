@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
 import {useSheet} from '../../context/SheetContext';
+import {useSession} from '../../hooks/useSessions';
 import TextPromptSheet from './TextPromptSheet';
 import useTokens from './useTokens';
 
@@ -9,6 +11,19 @@ const ChannelPasswordRow = ({serverId, channelId, query}) => {
   const {showSheet} = useSheet();
   const {addToken} = useTokens(serverId);
   const {password} = query.data;
+  const riderCount = useSession(
+    serverId,
+    ({users, ownSession}) =>
+      [...users.values()].filter(
+        user => user.channelId === channelId && user.session !== ownSession,
+      ).length,
+  );
+
+  const renderWarning = text =>
+    riderCount > 0 &&
+    ![password, ''].includes(text.trim()) && (
+      <Banner message={t('admin.rules.passwordWarning', {count: riderCount})} />
+    );
 
   const savePassword = async nextPassword => {
     await query.write(admin =>
@@ -34,6 +49,7 @@ const ChannelPasswordRow = ({serverId, channelId, query}) => {
             label={t('admin.passwords.label')}
             initialText={password ?? ''}
             isOptional
+            renderExtra={renderWarning}
             onSubmit={savePassword}
           />,
         )

@@ -15,6 +15,7 @@ import AdminScreen from './AdminScreen';
 import RiderPickerSheet from './RiderPickerSheet';
 import useAcl from './useAcl';
 import useAdmin from './useAdmin';
+import useOwnRegisteredId from './useOwnRegisteredId';
 
 const GroupScreen = ({navigation, route}) => {
   const {serverId, channelId, name} = route.params;
@@ -24,6 +25,7 @@ const GroupScreen = ({navigation, route}) => {
   const confirm = useConfirm();
   const getAdmin = useAdmin(serverId);
   const {acl, query, screenProps} = useAcl(route.params);
+  const ownId = useOwnRegisteredId(serverId);
   const group = acl?.groups.find(item => item.name === name);
 
   if (!group) {
@@ -52,7 +54,9 @@ const GroupScreen = ({navigation, route}) => {
     const isConfirmed = await confirm({
       icon: 'account-minus',
       title: t('admin.group.removeTitle', {member: member.name, name}),
-      message: t('admin.group.removeMessage'),
+      message: t('admin.group.removeMessage', {
+        context: member.id === ownId ? 'self' : undefined,
+      }),
       confirmLabel: t('admin.group.removeAction'),
     });
     if (isConfirmed) {
@@ -66,7 +70,9 @@ const GroupScreen = ({navigation, route}) => {
     const isConfirmed = await confirm({
       icon: 'delete',
       title: t('admin.group.deleteTitle', {name}),
-      message: t('admin.group.deleteMessage'),
+      message: t('admin.group.deleteMessage', {
+        context: members.some(({id}) => id === ownId) ? 'self' : undefined,
+      }),
       confirmLabel: t('common.delete'),
     });
     if (

@@ -13,6 +13,7 @@ import AdminScreen from './AdminScreen';
 import SearchableList from './SearchableList';
 import TextPromptSheet from './TextPromptSheet';
 import useAdminQuery from './useAdminQuery';
+import useOwnRegisteredId from './useOwnRegisteredId';
 
 const isAllowed = session => getServerRights(session).canManageRegistrations;
 
@@ -20,10 +21,7 @@ const RegistrationSheet = ({serverId, user: {id, name}, query}) => {
   const {t} = useTranslation();
   const {showSheet} = useSheet();
   const confirm = useConfirm();
-  const isSelf = useSession(
-    serverId,
-    ({users, ownSession}) => users.get(ownSession)?.registeredId === id,
-  );
+  const isSelf = useOwnRegisteredId(serverId) === id;
 
   const showRenameSheet = () =>
     showSheet(

@@ -41,7 +41,11 @@ function useRegisteredNames(serverId) {
   return [...new Set([...(onlineNames ?? []), ...listedNames])];
 }
 
-async function findRider(admin, name) {
+/** A known name is sent in its own letter case, because the server caches the spelling of the query. */
+async function findRider(admin, typedName, knownNames) {
+  const name =
+    knownNames.find(other => other.toLowerCase() === typedName.toLowerCase()) ??
+    typedName;
   try {
     return await admin.findRegisteredUser(name);
   } catch (error) {
@@ -55,9 +59,8 @@ async function findRider(admin, name) {
 const RiderPickerSheet = ({serverId, title, excludedNames = [], onPick}) => {
   const {t} = useTranslation();
   const getAdmin = useAdmin(serverId);
-  const names = useRegisteredNames(serverId).filter(
-    name => !excludedNames.includes(name),
-  );
+  const knownNames = useRegisteredNames(serverId);
+  const offeredNames = knownNames.filter(name => !excludedNames.includes(name));
 
   return (
     <TextPromptSheet
@@ -65,10 +68,12 @@ const RiderPickerSheet = ({serverId, title, excludedNames = [], onPick}) => {
       message={t('admin.riderPicker.message')}
       label={t('admin.riderPicker.name')}
       submitLabel={t('admin.riderPicker.submit')}
-      onSubmit={async name => onPick(await findRider(getAdmin(), name))}
+      onSubmit={async name =>
+        onPick(await findRider(getAdmin(), name, knownNames))
+      }
       renderExtra={(text, submitText) => (
         <View>
-          {filterByText(names, String, text)
+          {filterByText(offeredNames, String, text)
             .slice(0, MAX_SUGGESTION_COUNT)
             .map(name => (
               <ListRow

@@ -55,7 +55,15 @@ const UserAdminActions = ({serverId, user}) => {
         title={getText('moveTitle')}
         isOffered={channel => channel.id !== user.channelId}
         onPick={channel =>
-          runAction(() => getAdmin().moveUser(user.session, channel.id))
+          runAction(async () => {
+            await getAdmin().moveUser(user.session, channel.id);
+            showToast(
+              t('admin.user.moved', {
+                name: user.name,
+                channelName: channel.name,
+              }),
+            );
+          })
         }
       />,
     );

@@ -17,14 +17,22 @@ export default function useAdminQuery(serverId, isAllowed, read) {
   const [{data, error}, setResult] = useState({});
   const [readCount, setReadCount] = useState(0);
   const [isWriting, setIsWriting] = useState(false);
+  const [isReading, setIsReading] = useState(false);
   const readList = useEffectEvent(async () => read(getAdmin()));
 
   useEffect(() => {
     if (isFocused && canRead) {
       let isCurrent = true;
+      const showResult = result => {
+        if (isCurrent) {
+          setResult(result);
+          setIsReading(false);
+        }
+      };
+      setIsReading(true);
       readList().then(
-        list => isCurrent && setResult({data: list}),
-        readError => isCurrent && setResult({error: readError}),
+        list => showResult({data: list}),
+        readError => showResult({error: readError}),
       );
       return () => {
         isCurrent = false;
@@ -48,6 +56,7 @@ export default function useAdminQuery(serverId, isAllowed, read) {
   return {
     data,
     error,
+    isReading,
     isWriting,
     write,
     tryWrite: operation => runAction(() => write(operation)),

@@ -76,6 +76,11 @@ const ExportSheet = () => {
         isLoading={formState.isSubmitting}
         onPress={exportIdentity}
       />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={hideSheet}
+      />
     </>
   );
 };

@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import SheetHeader from '../../components/SheetHeader';
+import {useSheet} from '../../context/SheetContext';
 import useAction from '../../hooks/useAction';
 
 /** `openFile(password)` resolves to whether the password was right. */
 const ImportPasswordSheet = ({fileName, openFile}) => {
   const {t} = useTranslation();
+  const {hideSheet} = useSheet();
   const runAction = useAction();
   const {control, handleSubmit, formState, setError} = useForm({
     defaultValues: {password: ''},
@@ -40,6 +42,11 @@ const ImportPasswordSheet = ({fileName, openFile}) => {
         label={t('sharing.identity.unlockAction')}
         isLoading={formState.isSubmitting}
         onPress={submitPassword}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={hideSheet}
       />
     </>
   );

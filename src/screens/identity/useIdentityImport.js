@@ -17,7 +17,7 @@ export default function useIdentityImport({currentSha256, onReplaced}) {
   const confirm = useConfirm();
 
   async function offerReplacement(identity) {
-    const {commonName, sha256} = await certificates.describe(
+    const {commonName, sha1, sha256} = await certificates.describe(
       identity.certificatePem,
     );
     if (sha256 === currentSha256) {
@@ -30,6 +30,8 @@ export default function useIdentityImport({currentSha256, onReplaced}) {
       title: t('sharing.identity.replaceTitle'),
       message: t('sharing.identity.replaceMessage', {
         name: commonName || t('sharing.identity.unnamed'),
+        // Every identity that Leeward generates has the same name.
+        fingerprintStart: sha1.slice(0, 4).toUpperCase(),
       }),
       confirmLabel: t('sharing.identity.replaceAction'),
     });

@@ -11,6 +11,7 @@ import {useSheet} from '../../context/SheetContext';
 import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
 import useConnect from '../../hooks/useConnect';
+import {isLive} from '../../sessions/snapshot';
 import {usesProxy} from '../../storage/createProxies';
 import getServerName from '../../utils/getServerName';
 import {
@@ -29,7 +30,7 @@ const usernameSchema = serverFormSchema.pick({username: true});
 function getSavedState({storage, sessions}, link) {
   const connectedServerIds = sessions.store
     .getState()
-    .items.filter(session => session.state !== 'failed')
+    .items.filter(isLive)
     .map(session => session.serverId);
   const servers = storage.servers.store.getState().items;
   const savedServer = findSavedServer(link, servers, connectedServerIds);

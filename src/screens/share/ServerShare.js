@@ -84,7 +84,11 @@ const ServerShare = ({serverId, channelId}) => {
             key={token}
             icon="lock"
             title={t('sharing.share.includeToken')}
-            subtitle={t('sharing.share.tokenHint', {start: [...token][0]})}
+            subtitle={
+              tokens.includes(token)
+                ? t('sharing.share.tokenIncluded', {token})
+                : t('sharing.share.tokenHint', {start: [...token][0]})
+            }
             value={tokens.includes(token)}
             onChange={isOn =>
               setTokens(
