@@ -8,7 +8,7 @@ from torch.nn import functional
 from batches import Batch
 from features import BAND_CENTERS_HZ, BAND_WIDTHS
 
-LOSS_WEIGHTS = {"spectrum": 100, "error_db": 0.18, "envelope": 8, "speech": 0.8}
+LOSS_WEIGHTS = {"spectrum": 100, "error_db": 0.18, "envelope": 8, "speech": 1.2}
 MAGNITUDE_EXPONENT = 0.3
 COMPLEX_FRACTION = 0.3
 ENVELOPE_FRAME_COUNT = 32

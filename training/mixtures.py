@@ -64,7 +64,7 @@ def draw_excerpt(
 def draw_speech_mask(rng: Generator, speech: Samples) -> Samples:
     """Return 1 where the talker speaks: never, throughout, or between two dips in the speech level."""
     kind = rng.random()
-    if kind < 0.12 or kind > 0.6:
+    if kind < 0.16 or kind > 0.6:
         return np.full(len(speech), kind > 0.6, np.float32)
     energies = np.square(speech).reshape(16, -1, 160).sum(axis=2)
     dips = (np.arange(16) * energies.shape[1] + energies.argmin(axis=1)) * 160 + 80
@@ -124,6 +124,10 @@ class SceneSampler:
         clean *= draw_speech_mask(rng, clean) * (speech_rms / compute_high_passed_rms(clean))
         snr_db = rng.uniform(10, 55) if rng.random() < 0.12 else rng.uniform(-12, 9)
         noisy = clean + self.draw_background(length) * (speech_rms / 10 ** (snr_db / 20))
+        if rng.random() < (0.04 if clean.any() else 0.55):
+            # Its start resembles a vowel, so the speech probability needs many examples.
+            noisy *= 1 if clean.any() else rng.choice([0, 0.01, 0.1, 1]).item()
+            noisy += synthesis.generate_hum(rng, length) * (speech_rms * draw_log_uniform(rng, 0.3, 3))
         if rng.random() < 0.06:
             limit = np.abs(noisy).max() * rng.uniform(0.3, 0.9)
             noisy = np.clip(noisy, -limit, limit)

@@ -167,6 +167,20 @@ def generate_drone(rng: Generator, length: int) -> Samples:
     return drone
 
 
+def generate_hum(rng: Generator, length: int) -> Samples:
+    """A steady harmonic series in the pitch range of a voice that is switched on at a random time."""
+    wander = draw_log_uniform(rng, 1e-5, 3e-3) * draw_contour(rng, length, 2)
+    count = rng.choice([1, 2, 3, 5, 8, 12, 20, 40])
+    amplitudes = np.arange(1, count + 1) ** -rng.uniform(0, 2) * rng.lognormal(0, rng.random() ** 2, count)
+    if rng.random() < 0.15:
+        amplitudes[1::2] = 0
+    fundamental_hz = draw_log_uniform(rng, 100, 2500) if count == 1 else draw_log_uniform(rng, 70, 450)
+    hum = generate_harmonics(rng, fundamental_hz * np.exp(wander), amplitudes)
+    elapsed = np.arange(length, dtype=np.float32) - int(rng.integers(length * 3 // 4))
+    ramp_length = 1 if rng.random() < 0.6 else draw_log_uniform(rng, 30, 3000)
+    return hum * np.clip(elapsed / ramp_length, 0, 1)
+
+
 def generate_traffic(rng: Generator, length: int) -> Samples:
     """Tire noise of passing vehicles, with occasional bumps and rattles."""
     traffic = np.zeros(length, np.float32)

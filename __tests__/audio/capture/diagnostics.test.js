@@ -1,4 +1,5 @@
 import {
+  concatenateSignals,
   generateFan,
   generateSilence,
   generateTone,
@@ -31,6 +32,19 @@ test('the spectrum after the chain lacks the rumble of the one before', async ()
   const {spectrum} = await getDiagnosticsAfter(createTone(50, -20));
 
   expect(spectrum.beforeDb[0] - spectrum.afterDb[0]).toBeGreaterThan(30);
+});
+
+test('both spectra show the same moment', async () => {
+  const samples = concatenateSignals(
+    createTone(3700, -20),
+    generateSilence(0.02),
+  );
+
+  const {spectrum} = await getDiagnosticsAfter(samples);
+
+  expect(Math.max(...spectrum.beforeDb)).toBeCloseTo(
+    Math.max(...spectrum.afterDb),
+  );
 });
 
 test.each([

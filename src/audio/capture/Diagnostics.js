@@ -19,11 +19,12 @@ export class Diagnostics {
     });
   }
 
-  computeSpectrum() {
+  /** Delays the input like the denoiser does, so that both spectra show the same moment. */
+  computeSpectrum(denoiserDelaySampleCount) {
     return {
       frequenciesHz: BAND_FREQUENCIES_HZ,
-      beforeDb: this.inputAnalyzer.computeLevelsDb(),
-      afterDb: this.outputAnalyzer.computeLevelsDb(),
+      beforeDb: this.inputAnalyzer.computeLevelsDb(denoiserDelaySampleCount),
+      afterDb: this.outputAnalyzer.computeLevelsDb(0),
     };
   }
 }

@@ -70,8 +70,12 @@ export class SignalPath {
     );
   }
 
+  getDenoiserDelaySampleCount() {
+    return this.denoiser ? DENOISER_DELAY_SAMPLES : 0;
+  }
+
   getDelaySampleCount() {
-    const denoiserDelay = this.denoiser ? DENOISER_DELAY_SAMPLES : 0;
-    return denoiserDelay + (this.lookAhead?.getDelaySampleCount() ?? 0);
+    const lookAheadDelay = this.lookAhead?.getDelaySampleCount() ?? 0;
+    return this.getDenoiserDelaySampleCount() + lookAheadDelay;
   }
 }

@@ -1,8 +1,10 @@
 import FFT from 'fft.js';
 import {BLOCK_SIZE, SAMPLE_RATE} from '../constants';
 import {powerToDb} from './decibels';
+import {DENOISER_DELAY_SAMPLES} from './DenoiserStream';
 
 const FFT_SIZE = 1024;
+const HISTORY_SIZE = FFT_SIZE + DENOISER_DELAY_SAMPLES;
 const BIN_WIDTH_HZ = SAMPLE_RATE / FFT_SIZE;
 const BAND_COUNT = 48;
 const MIN_FREQUENCY_HZ = 50;
@@ -35,21 +37,22 @@ const WINDOW = Float32Array.from(
 export class SpectrumAnalyzer {
   constructor() {
     this.fft = new FFT(FFT_SIZE);
-    this.samples = new Float32Array(FFT_SIZE);
+    this.samples = new Float32Array(HISTORY_SIZE);
     this.windowed = new Array(FFT_SIZE).fill(0);
     this.spectrum = this.fft.createComplexArray();
   }
 
   addBlock(block) {
     this.samples.copyWithin(0, BLOCK_SIZE);
-    this.samples.set(block, FFT_SIZE - BLOCK_SIZE);
+    this.samples.set(block, HISTORY_SIZE - BLOCK_SIZE);
   }
 
-  /** Returns the level in dBFS at each of BAND_FREQUENCIES_HZ. */
-  computeLevelsDb() {
+  /** Returns the level in dBFS at each of BAND_FREQUENCIES_HZ, as it was `delaySampleCount` samples ago. */
+  computeLevelsDb(delaySampleCount) {
     const {samples, windowed, spectrum} = this;
+    const offset = HISTORY_SIZE - FFT_SIZE - delaySampleCount;
     for (let index = 0; index < FFT_SIZE; index++) {
-      windowed[index] = samples[index] * WINDOW[index];
+      windowed[index] = samples[offset + index] * WINDOW[index];
     }
     this.fft.realTransform(spectrum, windowed);
     return BAND_BINS.map(({start, end}) => {

@@ -135,7 +135,9 @@ export function createCaptureChain({
 
   function computeSpectrum() {
     const startMs = getTimeMs();
-    const spectrum = diagnostics.computeSpectrum();
+    const spectrum = diagnostics.computeSpectrum(
+      path.getDenoiserDelaySampleCount(),
+    );
     loadMonitor.addOverhead(getTimeMs() - startMs);
     return spectrum;
   }

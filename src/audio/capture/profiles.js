@@ -6,7 +6,7 @@ import {dbToGain} from './decibels';
  * the high-passed noise level reaches its minNoiseDb.
  */
 export const PROFILES = {
-  light: {minimumGain: dbToGain(-8), minNoiseDb: -Infinity},
+  light: {minimumGain: dbToGain(-6), minNoiseDb: -Infinity},
   road: {minimumGain: dbToGain(-16), minNoiseDb: -56},
   highway: {minimumGain: dbToGain(-26), minNoiseDb: -46},
   helmet: {minimumGain: dbToGain(-60), minNoiseDb: -36},
