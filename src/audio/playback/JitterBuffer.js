@@ -43,8 +43,12 @@ export default class JitterBuffer {
     return !this.decoder && !this.packets.peek() && this.pcm.length === 0;
   }
 
+  get decodedMs() {
+    return this.pcm.length / SAMPLES_PER_MS;
+  }
+
   get backlogMs() {
-    return this.packets.durationMs + this.pcm.length / SAMPLES_PER_MS;
+    return this.packets.durationMs + this.decodedMs;
   }
 
   push(packet) {
@@ -52,9 +56,10 @@ export default class JitterBuffer {
       this.packets.endSequence();
     }
     this.silentMs = 0;
-    const isInTime = this.packets.insert(packet);
-    if (!isInTime && !this.shouldExtendDelay) {
-      this.shouldExtendDelay = this.delay.raiseTarget();
+    const leadFrames = this.packets.insert(packet);
+    this.delay.recordLead(leadFrames * BLOCK_MS + this.decodedMs);
+    if (leadFrames < 0 && !this.shouldExtendDelay) {
+      this.shouldExtendDelay = this.delay.recordLatePacket();
     }
   }
 
@@ -82,13 +87,16 @@ export default class JitterBuffer {
 
   waitForTarget() {
     this.waitedMs += BLOCK_MS;
-    if (!this.delay.isReady(this.waitedMs, this.backlogMs)) {
+    const {position, frameCount} = this.packets.peek();
+    if (
+      !this.delay.isReady(this.waitedMs, this.backlogMs, frameCount * BLOCK_MS)
+    ) {
       return;
     }
     this.waitedMs = 0;
     this.underrunFrames = 0;
     this.shouldExtendDelay = false;
-    this.packets.playPosition = this.packets.peek().position;
+    this.packets.playPosition = position;
     this.delay.startTransmission();
     this.decoder = this.codec.createDecoder();
   }
@@ -132,7 +140,7 @@ export default class JitterBuffer {
   settleUnderrun(packet) {
     const gapFrames = Math.max(0, packet.position - this.packets.playPosition);
     if (this.underrunFrames > gapFrames) {
-      this.delay.raiseTarget();
+      this.delay.recordLatePacket();
     }
     this.packets.playPosition += Math.min(gapFrames, this.underrunFrames);
     this.underrunFrames = 0;

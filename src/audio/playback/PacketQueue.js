@@ -25,15 +25,19 @@ export default class PacketQueue {
     this.isSequenceEnded = true;
   }
 
-  /** Inserts a packet, and returns false if its position has already played. */
+  /**
+   * Inserts a packet, and returns by how many frames it is ahead of `playPosition`:
+   * negative if it is late, Infinity if it is invalid. Both of these are dropped.
+   */
   insert({opusData, frameNumber, isTerminator}) {
     const frameCount = Math.ceil(getPacketSampleCount(opusData) / BLOCK_SIZE);
     if (frameCount === 0 && !isTerminator) {
-      return true;
+      return Infinity;
     }
     const position = this.getPosition(frameNumber);
-    if (position < this.playPosition) {
-      return false;
+    const leadFrames = position - this.playPosition;
+    if (leadFrames < 0) {
+      return leadFrames;
     }
     let index = this.packets.length;
     while (index > 0 && this.packets[index - 1].position > position) {
@@ -42,7 +46,7 @@ export default class PacketQueue {
     const previous = this.packets[index - 1];
     if (previous?.position === position && previous.frameCount > 0) {
       previous.isTerminator ||= isTerminator;
-      return true;
+      return leadFrames;
     }
     const packet = {opusData, position, frameCount, isTerminator};
     if (index === this.packets.length) {
@@ -53,7 +57,7 @@ export default class PacketQueue {
     while (this.durationMs > this.maxDurationMs) {
       this.shift();
     }
-    return true;
+    return leadFrames;
   }
 
   getPosition(frameNumber) {
