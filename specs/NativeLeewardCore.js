@@ -63,7 +63,6 @@ export interface Spec extends TurboModule {
     expectedLossPercent: CodegenTypes.Int32,
   ) => void;
   +encode: (encoderId: CodegenTypes.Int32, pcm: Object) => Object;
-  +resetEncoder: (encoderId: CodegenTypes.Int32) => void;
 
   +createDecoder: () => CodegenTypes.Int32;
   +decode: (
@@ -78,7 +77,6 @@ export interface Spec extends TurboModule {
     output: Object,
     sampleCount: CodegenTypes.Int32,
   ) => CodegenTypes.Int32;
-  +resetDecoder: (decoderId: CodegenTypes.Int32) => void;
 
   /** Releases an operation, also a finished one, an encoder or a decoder. */
   +close: (id: CodegenTypes.Int32) => void;

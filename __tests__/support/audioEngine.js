@@ -21,9 +21,6 @@ const SETTINGS = {
   openKeyReminderOn: true,
 };
 
-// With FEC, Opus lets a pure tone fade now and then; speech is unaffected.
-const LINK_WITHOUT_FEC = {isTunneled: true};
-
 export const AUDIBLE_DB = -45;
 
 export const measureLevelDb = samples => powerToDb(measurePower(samples));
@@ -54,11 +51,7 @@ export const createTone = (durationS, levelDb = -20, frequencyHz = 440) =>
   generateTone({durationS, levelDb, frequencyHz});
 
 /** Encodes `samples` as one transmission. */
-export function encodeTransmission(
-  codec,
-  samples,
-  linkQuality = LINK_WITHOUT_FEC,
-) {
+export function encodeTransmission(codec, samples, linkQuality = {}) {
   const packets = [];
   const packetizer = new Packetizer(codec, packet => packets.push(packet));
   packetizer.setLinkQuality(linkQuality);
@@ -100,7 +93,6 @@ export async function createTestEngine({
     loadDenoiser: async () => createFakeDenoiser(),
   });
   engine.configure({...SETTINGS, ...settings});
-  engine.setLinkQuality(LINK_WITHOUT_FEC);
   engine.on('packet', packet => packets.push(packet));
   engine.on('cue', name => cues.push(name));
   await engine.waitUntilIdle();

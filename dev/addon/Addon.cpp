@@ -92,11 +92,9 @@ Napi::Value createBinding(const Napi::CallbackInfo& call) {
   addMethod("createEncoder", &Core::createEncoder);
   addMethod("configureEncoder", &Core::configureEncoder);
   addMethod("encode", &Core::encode);
-  addMethod("resetEncoder", &Core::resetEncoder);
   addMethod("createDecoder", &Core::createDecoder);
   addMethod("decode", &Core::decode);
   addMethod("recover", &Core::recover);
-  addMethod("resetDecoder", &Core::resetDecoder);
   addMethod("close", &Core::close);
   return object;
 }

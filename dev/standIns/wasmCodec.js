@@ -41,15 +41,13 @@ function createEncoder(pool) {
     configure({bitrate, expectedLossPercent}) {
       opus.setBitrate(Math.round(bitrate));
       opus.setPacketLossPercent(Math.round(expectedLossPercent));
+      opus.setVbr(expectedLossPercent > 0);
     },
     encode: pcm => opus.encodeFloat(pcm, {frameSize: pcm.length}),
-    // The package lacks OPUS_RESET_STATE; silence displaces the history instead.
-    reset() {
-      encoder.encode(SILENT_PCM);
-    },
     close() {
       if (opus) {
-        encoder.reset();
+        // The package lacks OPUS_RESET_STATE; silence displaces the history instead.
+        encoder.encode(SILENT_PCM);
         pool.release(opus);
         opus = null;
       }
@@ -78,25 +76,21 @@ function createDecoder(pool, isOpusError) {
     }
   }
 
-  const decoder = {
+  return {
     decode: (packet, output) => decodeInto(output, packet),
     decodeFec: (nextPacket, output, sampleCount) =>
       decodeInto(output, nextPacket, {decodeFec: true, frameSize: sampleCount}),
     conceal: (output, sampleCount) =>
       decodeInto(output, null, {frameSize: sampleCount}),
-    reset() {
-      opus.decodeFloat(SILENT_PACKET);
-      opus.decodeFloat(SILENT_PACKET);
-    },
     close() {
       if (opus) {
-        decoder.reset();
+        opus.decodeFloat(SILENT_PACKET);
+        opus.decodeFloat(SILENT_PACKET);
         pool.release(opus);
         opus = null;
       }
     },
   };
-  return decoder;
 }
 
 /** The codec service on libopus compiled to WebAssembly, for Node and the browser. */
@@ -109,7 +103,7 @@ export async function createWasmCodec() {
       signal: libopus.Signal.Voice,
       complexity: 8,
       fec: true,
-      vbr: false,
+      vbrConstraint: true,
     }),
   );
   const decoderPool = await createPool(DECODER_POOL_SIZE, () =>

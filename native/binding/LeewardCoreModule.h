@@ -63,7 +63,6 @@ class LeewardCoreModule : public facebook::react::NativeLeewardCoreCxxSpec<Leewa
   facebook::jsi::Object encode(Runtime& runtime, int encoderId, std::span<const float> pcm) {
     return createArrayBuffer(runtime, core_.encode(encoderId, pcm));
   }
-  void resetEncoder(Runtime&, int encoderId) { core_.resetEncoder(encoderId); }
 
   int createDecoder(Runtime&) { return core_.createDecoder(); }
   int decode(Runtime&, int decoderId, ByteView packet, std::span<float> output) {
@@ -73,7 +72,6 @@ class LeewardCoreModule : public facebook::react::NativeLeewardCoreCxxSpec<Leewa
               int sampleCount) {
     return core_.recover(decoderId, nextPacket, output, sampleCount);
   }
-  void resetDecoder(Runtime&, int decoderId) { core_.resetDecoder(decoderId); }
 
   void close(Runtime&, int id) { core_.close(id); }
 

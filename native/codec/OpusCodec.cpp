@@ -34,8 +34,7 @@ VoiceEncoder::VoiceEncoder()
   opus_encoder_ctl(encoder_.get(), OPUS_SET_SIGNAL(OPUS_SIGNAL_VOICE));
   opus_encoder_ctl(encoder_.get(), OPUS_SET_COMPLEXITY(kComplexity));
   opus_encoder_ctl(encoder_.get(), OPUS_SET_INBAND_FEC(1));
-  // A variable bitrate overshoots, and a server silently drops voice above its bandwidth limit.
-  opus_encoder_ctl(encoder_.get(), OPUS_SET_VBR(0));
+  opus_encoder_ctl(encoder_.get(), OPUS_SET_VBR_CONSTRAINT(1));
   configure(kDefaultBitrate, 0);
 }
 
@@ -43,6 +42,8 @@ void VoiceEncoder::configure(int bitrate, int expectedLossPercent) {
   checkOpus(opus_encoder_ctl(encoder_.get(), OPUS_SET_BITRATE(bitrate)), "OPUS_SET_BITRATE");
   checkOpus(opus_encoder_ctl(encoder_.get(), OPUS_SET_PACKET_LOSS_PERC(expectedLossPercent)),
             "OPUS_SET_PACKET_LOSS_PERC");
+  // In packets of a constant size, FEC data displaces the frame itself and sustained vowels fade.
+  opus_encoder_ctl(encoder_.get(), OPUS_SET_VBR(expectedLossPercent > 0 ? 1 : 0));
 }
 
 Bytes VoiceEncoder::encode(std::span<const float> pcm) {
@@ -50,10 +51,6 @@ Bytes VoiceEncoder::encode(std::span<const float> pcm) {
   const int result = opus_encode_float(encoder_.get(), pcm.data(), static_cast<int>(pcm.size()),
                                        packet, kMaxPacketBytes);
   return {packet, packet + checkOpus(result, "opus_encode_float")};
-}
-
-void VoiceEncoder::reset() {
-  opus_encoder_ctl(encoder_.get(), OPUS_RESET_STATE);
 }
 
 VoiceDecoder::VoiceDecoder()
@@ -81,10 +78,6 @@ int VoiceDecoder::recover(ByteView nextPacket, std::span<float> output, int samp
   return std::max(
       0, opus_decode_float(decoder_.get(), nextPacket.data(), static_cast<int>(nextPacket.size()),
                            output.data(), sampleCount, /*decode_fec=*/nextPacket.empty() ? 0 : 1));
-}
-
-void VoiceDecoder::reset() {
-  opus_decoder_ctl(decoder_.get(), OPUS_RESET_STATE);
 }
 
 }  // namespace leeward

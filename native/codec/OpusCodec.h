@@ -16,7 +16,6 @@ class VoiceEncoder {
 
   void configure(int bitrate, int expectedLossPercent);
   Bytes encode(std::span<const float> pcm);
-  void reset();
 
  private:
   std::unique_ptr<OpusEncoder, void (*)(OpusEncoder*)> encoder_;
@@ -31,8 +30,6 @@ class VoiceDecoder {
 
   /** Replaces lost audio from the redundancy in `nextPacket`, or by concealment if it is empty. */
   int recover(ByteView nextPacket, std::span<float> output, int sampleCount);
-
-  void reset();
 
  private:
   std::unique_ptr<OpusDecoder, void (*)(OpusDecoder*)> decoder_;

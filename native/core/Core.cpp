@@ -178,10 +178,6 @@ Bytes Core::encode(int encoderId, std::span<const float> pcm) {
   return findCodec(encoders_, encoderId).encode(pcm);
 }
 
-void Core::resetEncoder(int encoderId) {
-  findCodec(encoders_, encoderId).reset();
-}
-
 int Core::createDecoder() {
   return decoders_.try_emplace(++lastId_).first->first;
 }
@@ -192,10 +188,6 @@ int Core::decode(int decoderId, ByteView packet, std::span<float> output) {
 
 int Core::recover(int decoderId, ByteView nextPacket, std::span<float> output, int sampleCount) {
   return findCodec(decoders_, decoderId).recover(nextPacket, output, sampleCount);
-}
-
-void Core::resetDecoder(int decoderId) {
-  findCodec(decoders_, decoderId).reset();
 }
 
 void Core::close(int id) {

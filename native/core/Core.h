@@ -37,11 +37,9 @@ class Core {
   int createEncoder();
   void configureEncoder(int encoderId, int bitrate, int expectedLossPercent);
   Bytes encode(int encoderId, std::span<const float> pcm);
-  void resetEncoder(int encoderId);
   int createDecoder();
   int decode(int decoderId, ByteView packet, std::span<float> output);
   int recover(int decoderId, ByteView nextPacket, std::span<float> output, int sampleCount);
-  void resetDecoder(int decoderId);
 
   void close(int id);
 

@@ -36,6 +36,12 @@ test('raises bitrate and FEC with the measured loss', () => {
   expect(lossy.expectedLossPercent).toBe(15);
 });
 
+test('omits FEC under a limit that leaves no headroom for its variable bitrate', () => {
+  const settings = getEncoderSettings({maxBandwidth: 20000, lossPercent: 15});
+
+  expect(settings.expectedLossPercent).toBe(0);
+});
+
 test('sends FEC data before any loss is measured', async () => {
   // The second bit after the TOC byte of a 20 ms SILK or hybrid frame is its LBRR flag.
   const hasFec = ({opusData}) => (opusData[1] & 0x40) !== 0;

@@ -36,13 +36,13 @@ export function getEncoderSettings({maxBandwidth, lossPercent, isTunneled}) {
     Math.max(MIN_PREFERRED_BITRATE, budget - overhead),
     limit - overhead,
   );
+  // FEC makes the bitrate variable, which needs headroom below the limit. TCP loses nothing.
+  const usesFec = !isTunneled && bitrate <= budget - overhead;
   return {
     blocksPerPacket,
     bitrate: Math.max(MIN_OPUS_BITRATE, Math.floor(bitrate)),
-    // TCP loses nothing, and FEC would cost audio bandwidth at the tunnel's bitrate.
-    expectedLossPercent: Math.max(
-      isTunneled ? 0 : MIN_EXPECTED_LOSS_PERCENT,
-      measuredLossPercent,
-    ),
+    expectedLossPercent: usesFec
+      ? Math.max(MIN_EXPECTED_LOSS_PERCENT, measuredLossPercent)
+      : 0,
   };
 }

@@ -10,7 +10,6 @@ function createEncoder(binding) {
         Math.round(expectedLossPercent),
       ),
     encode: pcm => new Uint8Array(binding.encode(id, pcm)),
-    reset: () => binding.resetEncoder(id),
     close: () => binding.close(id),
   };
 }
@@ -25,7 +24,6 @@ function createDecoder(binding) {
         : binding.recover(id, nextPacket, output, sampleCount),
     conceal: (output, sampleCount) =>
       binding.recover(id, NO_PACKET, output, sampleCount),
-    reset: () => binding.resetDecoder(id),
     close: () => binding.close(id),
   };
 }
