@@ -7,7 +7,7 @@ import {concatenateSignals, generateSilence} from '../../dev/audio/synthesis';
 import {readWav, writeWav} from '../../dev/audio/wavFiles';
 import {startMumbleServer} from '../../dev/servers/mumbleServer';
 import {SAMPLE_RATE} from '../../src/audio/constants';
-import {waitUntil} from '../support/mumble/environments';
+import {waitUntil} from '../support/waitUntil';
 import {SERVER_VERSIONS} from './support/chroot';
 import {startDesktopClient} from './support/desktopClient';
 import {getEnvelopeCorrelation} from './support/envelope';

@@ -1,18 +1,6 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {createHeadlessClient} from '../../dev/cli/headlessClient';
 import {parseLink} from '../../src/utils/links';
-
-const TIMEOUT_MS = 45000;
-
-export async function waitUntil(isMet) {
-  const deadlineMs = Date.now() + TIMEOUT_MS;
-  while (!isMet()) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`${isMet} is still false after ${TIMEOUT_MS} ms`);
-    }
-    await sleep(20);
-  }
-}
+import {waitUntil} from './waitUntil';
 
 export const getServerUrl = ({host, port}, username) =>
   `mumble://${username}@${host}:${port}/`;

@@ -1,23 +1,8 @@
 import dgram from 'node:dgram';
 import {once} from 'node:events';
 import net from 'node:net';
-import {setTimeout as sleep} from 'node:timers/promises';
 import tls from 'node:tls';
-
-const WAIT_TIMEOUT_MS = 30000;
-
-/** Resolves with the first truthy value that `getValue` returns. */
-export async function waitUntil(getValue) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    const value = getValue();
-    if (value) {
-      return value;
-    }
-    await sleep(5);
-  }
-  throw new Error(`timeout while waiting for ${getValue}`);
-}
+import {waitUntil} from './waitUntil';
 
 /**
  * Creates loopback servers, and client sockets that record their callbacks, all

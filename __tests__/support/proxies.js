@@ -5,19 +5,11 @@ import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {findFreePort} from '../../dev/servers/findFreePort';
 
 const HOST = '127.0.0.1';
 const START_TIMEOUT_MS = 30000;
 const POLL_INTERVAL_MS = 20;
-
-/** Returns a loopback TCP port on which nothing listens. */
-export async function findFreePort() {
-  const server = net.createServer().listen(0, HOST);
-  await once(server, 'listening');
-  const {port} = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function isListening(port) {
   const socket = net.connect(port, HOST);

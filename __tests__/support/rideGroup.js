@@ -7,8 +7,8 @@ import {BLOCK_MS, SAMPLE_RATE} from '../../src/audio/constants';
 import {createNativeServices} from '../../src/platform/native/createNativeServices';
 import {AUDIBLE_DB, measureLevelDb} from './audioEngine';
 import {startClient} from './createTestClient';
-import {waitUntil} from './loopbackPeers';
 import {createNetworkTap} from './networkTap';
+import {waitUntil} from './waitUntil';
 
 export const RIDE_CHANNEL_NAME = 'Sunday ride';
 

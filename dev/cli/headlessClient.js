@@ -1,17 +1,9 @@
 import {BLOCK_SIZE, SAMPLES_PER_MS} from '../../src/audio/constants';
-import MumbleTransport from '../../src/mumble/MumbleTransport';
 import {createNativeServices} from '../../src/platform/native/createNativeServices';
 import {createClient} from '../../src/sessions/createClient';
 import {loadAddon} from '../addon/loadAddon';
+import {createStandInServices} from '../createStandInServices';
 import {loadNodeDenoiser} from '../denoiser/nodeDenoiser';
-import {createFakeAppState} from '../standIns/fakeAppState';
-import {createFakePermissions} from '../standIns/fakePermissions';
-import {createManualNetworkStatus} from '../standIns/manualNetworkStatus';
-import {createMemoryFiles} from '../standIns/memoryFiles';
-import {
-  createMemoryKeyValueStore,
-  createMemoryKeychain,
-} from '../standIns/memoryStores';
 import {createScheduledAudioDevice} from '../standIns/scheduledAudioDevice';
 
 /**
@@ -31,10 +23,6 @@ export async function createHeadlessClient({
 }) {
   const nativeServices = createNativeServices(loadAddon());
   const {scheduler} = nativeServices;
-  const network = wrapNetwork(nativeServices.network);
-  const permissions = createFakePermissions({platform: 'android'});
-  permissions.setStatus('microphone', 'granted');
-
   const outputBlocks = [];
   let input = null;
 
@@ -53,23 +41,18 @@ export async function createHeadlessClient({
     }
   }
 
-  const client = createClient({
+  const {services} = await createStandInServices({
     ...nativeServices,
-    network,
-    permissions,
+    network: wrapNetwork(nativeServices.network),
     loadDenoiser,
-    createTransport: () => new MumbleTransport({network, scheduler}),
     audioDevice: createScheduledAudioDevice({
       scheduler,
       readInput,
       writeOutput: (block, timeMs) => outputBlocks.push({block, timeMs}),
     }),
-    keyValueStore: createMemoryKeyValueStore(),
-    keychain: createMemoryKeychain(),
-    files: createMemoryFiles(),
-    networkStatus: createManualNetworkStatus(),
-    appState: createFakeAppState(),
   });
+  services.permissions.setStatus('microphone', 'granted');
+  const client = createClient(services);
   const {storage, sessions, engine} = client;
   await client.start();
   await storage.audioSettings.update(audioSettings);

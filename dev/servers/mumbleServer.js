@@ -2,10 +2,10 @@ import {execFile, spawn} from 'node:child_process';
 import {randomBytes, X509Certificate} from 'node:crypto';
 import {once} from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {findFreePort} from './findFreePort';
 
 const HOST = '127.0.0.1';
 const READY_TEXT = 'Server listening on';
@@ -35,14 +35,6 @@ export async function createCertificateFiles(certificatePath, keyPath) {
     ...['-out', certificatePath, '-keyout', keyPath],
   ]);
   return fs.readFileSync(certificatePath, 'utf8');
-}
-
-async function findFreePort() {
-  const listener = net.createServer().listen(0, HOST);
-  await once(listener, 'listening');
-  const {port} = listener.address();
-  await promisify(listener.close).call(listener);
-  return port;
 }
 
 function formatIni(settings) {

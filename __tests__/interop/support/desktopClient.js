@@ -6,7 +6,7 @@ import {
   createCertificateFiles,
   findProgram,
 } from '../../../dev/servers/mumbleServer';
-import {waitUntil} from '../../support/mumble/environments';
+import {waitUntil} from '../../support/waitUntil';
 import {startProcess} from './processes';
 
 export const DESKTOP_USERNAME = 'Desktop';

@@ -1,5 +1,6 @@
 import {hasPermission, PERMISSIONS} from '../../../src/mumble/permissions';
-import {setUpEnvironment, waitUntil} from './environments';
+import {waitUntil} from '../waitUntil';
+import {setUpEnvironment} from './environments';
 
 const {speak, enter, move, muteDeafen} = PERMISSIONS;
 

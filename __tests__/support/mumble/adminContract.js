@@ -1,5 +1,6 @@
 import {PERMISSIONS} from '../../../src/mumble/permissions';
-import {setUpEnvironment, waitUntil} from './environments';
+import {waitUntil} from '../waitUntil';
+import {setUpEnvironment} from './environments';
 
 /** Each channel, user, registration and ban operation, verified from a second connection. */
 export function describeAdminContract(startEnvironment) {

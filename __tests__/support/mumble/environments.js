@@ -1,31 +1,16 @@
-import {
-  setImmediate as waitForImmediate,
-  setTimeout as sleep,
-} from 'node:timers/promises';
+import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import {loadAddon} from '../../../dev/addon/loadAddon';
 import {createFakeMumble} from '../../../dev/fakeMumble';
 import {deriveHex} from '../../../dev/fakeMumble/digest';
 import {startMumbleServer} from '../../../dev/servers/mumbleServer';
 import {createManualScheduler} from '../../../dev/standIns/manualScheduler';
 import {createNativeServices} from '../../../src/platform/native/createNativeServices';
+import {waitUntil} from '../waitUntil';
 import TestClient from './TestClient';
 
 export const SERVER_PASSWORD = 'gate';
 export const WELCOME_TEXT = 'Grüß dich, <b>rider</b>';
 export const MAX_BANDWIDTH = 72000;
-
-const WAIT_TIMEOUT_MS = 40000;
-const POLL_INTERVAL_MS = 5;
-
-export async function waitUntil(predicate) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await predicate())) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`Not true within ${WAIT_TIMEOUT_MS} ms: ${predicate}`);
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
 
 /** A server, and the means to connect clients to it. */
 class Environment {

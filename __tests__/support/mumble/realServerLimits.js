@@ -1,5 +1,6 @@
 import {hasPermission, PERMISSIONS} from '../../../src/mumble/permissions';
-import {filterUdp, setUpEnvironment, waitUntil} from './environments';
+import {waitUntil} from '../waitUntil';
+import {filterUdp, setUpEnvironment} from './environments';
 
 /** Behaviour that depends on parts of a real server that the fake does not model. */
 export function describeRealServerLimits(startEnvironment) {

@@ -1,10 +1,10 @@
 import {hasPermission, PERMISSIONS} from '../../../src/mumble/permissions';
 import {pingServer} from '../../../src/mumble/pingServer';
+import {waitUntil} from '../waitUntil';
 import {
   filterUdp,
   MAX_BANDWIDTH,
   setUpEnvironment,
-  waitUntil,
   WELCOME_TEXT,
 } from './environments';
 

@@ -5,7 +5,8 @@ import {promisify} from 'node:util';
 
 import {loadAddon} from '../../../dev/addon/loadAddon';
 import {createNativeServices} from '../../../src/platform/native/createNativeServices';
-import {createLoopbackPeers, waitUntil} from '../../support/loopbackPeers';
+import {createLoopbackPeers} from '../../support/loopbackPeers';
+import {waitUntil} from '../../support/waitUntil';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 const binding = loadAddon();

@@ -3,7 +3,8 @@ import WebSocket from 'ws';
 import {buildAddon} from '../../../dev/addon/buildAddon';
 import {createBridgeServices} from '../../../dev/live/createBridgeServices';
 import {startBridge} from '../../../dev/live/startBridge';
-import {createLoopbackPeers, waitUntil} from '../../support/loopbackPeers';
+import {createLoopbackPeers} from '../../support/loopbackPeers';
+import {waitUntil} from '../../support/waitUntil';
 
 const ORIGIN = 'http://127.0.0.1:5173';
 let bridge;

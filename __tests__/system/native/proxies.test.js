@@ -1,8 +1,8 @@
 import {loadAddon} from '../../../dev/addon/loadAddon';
+import {findFreePort} from '../../../dev/servers/findFreePort';
 import {createNativeServices} from '../../../src/platform/native/createNativeServices';
 import {createLoopbackPeers} from '../../support/loopbackPeers';
 import {
-  findFreePort,
   startDante,
   startMicrosocks,
   startTinyproxy,

@@ -1,9 +1,10 @@
 import {randomBytes} from 'node:crypto';
 
 import {loadAddon} from '../../../dev/addon/loadAddon';
+import {findFreePort} from '../../../dev/servers/findFreePort';
 import {createNativeServices} from '../../../src/platform/native/createNativeServices';
-import {createLoopbackPeers, waitUntil} from '../../support/loopbackPeers';
-import {findFreePort} from '../../support/proxies';
+import {createLoopbackPeers} from '../../support/loopbackPeers';
+import {waitUntil} from '../../support/waitUntil';
 
 const services = createNativeServices(loadAddon());
 const MEGABYTE = 1 << 20;

@@ -1,7 +1,8 @@
 import {loadAddon} from '../../../dev/addon/loadAddon';
+import {findFreePort} from '../../../dev/servers/findFreePort';
 import {createNativeServices} from '../../../src/platform/native/createNativeServices';
-import {createLoopbackPeers, waitUntil} from '../../support/loopbackPeers';
-import {findFreePort} from '../../support/proxies';
+import {createLoopbackPeers} from '../../support/loopbackPeers';
+import {waitUntil} from '../../support/waitUntil';
 
 const binding = loadAddon();
 const services = createNativeServices(binding);

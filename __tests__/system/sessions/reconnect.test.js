@@ -1,11 +1,11 @@
 import {once} from 'node:events';
 import net from 'node:net';
-import {waitUntil} from '../../support/loopbackPeers';
 import {
   RIDE_CHANNEL_NAME,
   createRideGroup,
   startRideServer,
 } from '../../support/rideGroup';
+import {waitUntil} from '../../support/waitUntil';
 
 let group;
 let server;

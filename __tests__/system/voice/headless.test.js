@@ -7,7 +7,8 @@ import {readSpeechFixture} from '../../../dev/audio/speechFixture';
 import {readWav, writeWav} from '../../../dev/audio/wavFiles';
 import {startMumbleServer} from '../../../dev/servers/mumbleServer';
 import {measureAudibleMs} from '../../support/audioEngine';
-import {getServerUrl, waitUntil} from '../../support/headless';
+import {getServerUrl} from '../../support/headless';
+import {waitUntil} from '../../support/waitUntil';
 
 const PASSWORD = 'alpine';
 

@@ -13,8 +13,9 @@ import {
   measureLevelDb,
   sliceMs,
 } from '../../support/audioEngine';
-import {connectHeadlessClient, waitUntil} from '../../support/headless';
+import {connectHeadlessClient} from '../../support/headless';
 import {computeStoi, findDelayMs} from '../../support/speechMeasures';
+import {waitUntil} from '../../support/waitUntil';
 
 // 90 dB SPL at a microphone whose full scale is 120 dB SPL.
 const FAN_LEVEL_DB = -30;
