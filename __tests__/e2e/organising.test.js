@@ -11,6 +11,7 @@ import {startMicrosocks} from '../support/proxies';
 
 const TIMEOUT_MS = 240000;
 const SERVER_PASSWORD = 'pass word&1';
+const FILE_PASSWORD = 'pässwörd 🏍';
 
 let site, browser, bridge, mumbleServer, socksProxy;
 
@@ -90,6 +91,68 @@ async function createOrganiserCodes() {
   return {proxyCode, serverCode};
 }
 
+function connectPhone(phone, fields) {
+  const {host, port, fingerprint} = mumbleServer;
+  return phone.evaluate(
+    async ({client}, values) => {
+      const {id} = await client.storage.servers.add(values);
+      client.sessions.connect(id);
+      return id;
+    },
+    {
+      label: 'Club',
+      host,
+      port,
+      certFingerprint: fingerprint,
+      password: SERVER_PASSWORD,
+      ...fields,
+    },
+  );
+}
+
+const connectSuperUser = phone =>
+  connectPhone(phone, {
+    username: 'SuperUser',
+    password: mumbleServer.superUserPassword,
+  });
+
+async function pressAll(phone, ...texts) {
+  for (const text of texts) {
+    await phone.press(text);
+  }
+}
+
+async function exportIdentity(phone) {
+  await phone.navigate('Identity');
+  await phone.press('Export');
+  await phone.fill('File password', FILE_PASSWORD);
+  await phone.fill('Repeat password', FILE_PASSWORD);
+  await phone.press('Export file');
+  await phone.page.waitForFunction(
+    () => window.leeward.controls.share.sharedItems.length > 0,
+  );
+  return phone.evaluate(async ({services, controls}) => [
+    ...(await services.files.readBytes(controls.share.sharedItems[0].path)),
+  ]);
+}
+
+async function importIdentity(phone, fileBytes) {
+  await phone.evaluate(
+    ({services}, bytes) =>
+      services.files.setPickedFile({
+        name: 'identity.p12',
+        bytes: Uint8Array.from(bytes),
+      }),
+    fileBytes,
+  );
+  await phone.navigate('Identity');
+  await phone.press('Import');
+  await phone.fill('File password', FILE_PASSWORD);
+  await pressAll(phone, 'Open file', 'Replace identity');
+  await phone.waitForText('Identity replaced');
+  await phone.press('Back');
+}
+
 async function scanCode(phone, code) {
   await phone.press('Scan QR');
   await phone.page.waitForFunction(
@@ -129,21 +192,7 @@ test(
   'an owner creates a locked channel, and its QR code brings a rider into it',
   async () => {
     const owner = await openPhone();
-    const {host, port, fingerprint, superUserPassword} = mumbleServer;
-    const serverId = await owner.evaluate(
-      async ({client}, fields) => {
-        const {id} = await client.storage.servers.add(fields);
-        client.sessions.connect(id);
-        return id;
-      },
-      {
-        host,
-        port,
-        username: 'SuperUser',
-        password: superUserPassword,
-        certFingerprint: fingerprint,
-      },
-    );
+    const serverId = await connectSuperUser(owner);
     await owner.waitForText("You're here");
     await owner.navigate('AdminChannels', {serverId});
     await owner.press('New channel');
@@ -176,6 +225,48 @@ test(
       ({client}) => client.sessions.store.getState().items[0].channelId,
     );
     expect(riderChannelId).toBe(channelId);
+  },
+  TIMEOUT_MS,
+);
+
+test(
+  'an exported identity takes its name and admin rights to another phone',
+  async () => {
+    const oldPhone = await openPhone();
+    await connectPhone(oldPhone, {username: 'Jonas'});
+    await pressAll(
+      oldPhone,
+      'Jonas (you)',
+      'Register on this server',
+      'Register',
+    );
+    await oldPhone.waitForText("You're registered");
+    const fileBytes = await exportIdentity(oldPhone);
+    await oldPhone.page.close();
+    const owner = await openPhone();
+    const serverId = await connectSuperUser(owner);
+    await owner.waitForText("You're here");
+    await owner.navigate('Admin', {serverId});
+    await pressAll(owner, 'Groups', 'admin', 'Add member', 'Jonas');
+    await owner.waitForText('1 member');
+    const newPhone = await openPhone();
+
+    await importIdentity(newPhone, fileBytes);
+    await connectPhone(newPhone, {username: 'Guest'});
+    await newPhone.waitForText("You're here");
+    await pressAll(
+      newPhone,
+      'More for Club',
+      'Manage server',
+      'Registered riders',
+    );
+
+    await newPhone.waitForText('Online');
+    const ownName = await newPhone.evaluate(({client}) => {
+      const [{users, ownSession}] = client.sessions.store.getState().items;
+      return users.get(ownSession).name;
+    });
+    expect(ownName).toBe('Jonas');
   },
   TIMEOUT_MS,
 );
