@@ -1,9 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
+import common from '../../src/locales/en/common.json';
 import {buildPreview, launchBrowser, openPreview} from '../browser/openPreview';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+const RECOVERY_SCENE = 'settings/recovery';
 const ANIMATION_SETTLE_MS = 800;
 
 const {values: options} = parseArgs({
@@ -58,6 +60,12 @@ async function captureScene(browser, url, {name, showScene}) {
           path: path.join(options['output-directory'], fileName),
         });
       }
+    }
+    if (
+      name !== RECOVERY_SCENE &&
+      (await preview.page.getByText(common.recovery.title).isVisible())
+    ) {
+      throw new Error('a render error opened the recovery screen');
     }
     if (preview.pageErrors.length > 0) {
       throw preview.pageErrors[0];

@@ -30,7 +30,11 @@ const Header = ({title, right, backIcon = 'chevron-left', onBack}) => {
         />
       )}
       <View style={styles.title}>
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxScale={onBack ? 1 : undefined}
+          numberOfLines={1}>
           {title}
         </AppText>
       </View>

@@ -64,9 +64,7 @@ const Screen = ({
             {isFooterInline && footer}
           </ScrollView>
         ) : (
-          <View style={[columnStyle, styles.fill]}>
-            <DeferredMount>{children}</DeferredMount>
-          </View>
+          <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
         {footer && !isFooterInline && (
           <View style={[columnStyle, styles.footer]}>{footer}</View>

@@ -46,34 +46,56 @@ const Sheet = ({children, onDismiss}) => {
     }
   }, [isOpen, onDismiss]);
 
+  // The library repositions the sheet only when the sheet's own height changes. One
+  // point of padding forces that after a rotation, or Android's resize for the keyboard.
+  const [extraPadding, setExtraPadding] = useState(0);
+
   return (
-    <ActionSheet
-      closeOnPressBack={false}
-      ref={sheetRef}
-      isModal={false}
-      gestureEnabled
-      keyboardHandlerEnabled={Platform.OS === 'ios'}
-      overdrawEnabled={false}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={0.7}
-      backdropProps={{role: 'button', 'aria-label': t('common.close')}}
-      containerStyle={{...styles.container, backgroundColor: colors.surface}}
-      indicatorStyle={[styles.indicator, {backgroundColor: colors.border}]}
-      onBeforeClose={() => isOpenRef.current && onDismiss()}
-      onClose={() => setCloseCount(count => count + 1)}>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          onAccessibilityEscape={onDismiss}
-          style={[styles.content, !isOpen && styles.closing]}>
-          {lastContent}
-        </View>
-      </ScrollView>
-    </ActionSheet>
+    <>
+      <View
+        style={styles.windowProbe}
+        onLayout={() => setExtraPadding(padding => 1 - padding)}
+      />
+      <ActionSheet
+        closeOnPressBack={false}
+        ref={sheetRef}
+        isModal={false}
+        gestureEnabled
+        keyboardHandlerEnabled={Platform.OS === 'ios'}
+        overdrawEnabled={false}
+        overlayColor={colors.scrim}
+        defaultOverlayOpacity={0.7}
+        backdropProps={{role: 'button', 'aria-label': t('common.close')}}
+        containerStyle={{...styles.container, backgroundColor: colors.surface}}
+        indicatorStyle={[styles.indicator, {backgroundColor: colors.border}]}
+        onBeforeClose={() => isOpenRef.current && onDismiss()}
+        onClose={() => setCloseCount(count => count + 1)}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            onAccessibilityEscape={onDismiss}
+            style={[
+              styles.content,
+              {paddingBottom: spacing.lg + extraPadding},
+              !isOpen && styles.closing,
+            ]}>
+            {lastContent}
+          </View>
+        </ScrollView>
+      </ActionSheet>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
+  windowProbe: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   container: {
     maxWidth: MAX_WIDTH,
     borderTopLeftRadius: radii.panel,

@@ -154,6 +154,16 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a kick closes an open user sheet', async () => {
+  const {app} = await renderConnected();
+  await app.press('Jonas');
+
+  app.controls.fakeMumble.kick(null, 'Wrong group');
+  await app.advance();
+
+  expect(screen.getByText(/kicked you/)).toBeOnTheScreen();
+});
+
 test("the switcher shows the other server's channels", async () => {
   const {app} = await renderConnected({label: 'Alps'});
   await app.connect({label: 'Van', host: VAN_HOST, port: VAN_PORT});

@@ -130,6 +130,19 @@ test('choosing Both sends voice to both servers', async () => {
   expect(getReceivingHosts(app).sort()).toEqual([VAN_HOST, ALPINE_HOST]);
 });
 
+test('a kick from the server that hears the rider asks who hears them now', async () => {
+  const app = await openTalkScreen();
+  await app.connect({label: 'Support van', host: VAN_HOST, port: VAN_PORT});
+
+  app.controls.fakeMumble.kick(ALPINE_HOST, 'Wrong group');
+  await app.advance();
+
+  expect(screen.getByText('Choose who hears you.')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('radio', {name: 'Support van', checked: false}),
+  ).toBeOnTheScreen();
+});
+
 test('a confirmed Disconnect ends the call and closes the screen', async () => {
   const app = await openTalkScreen();
 

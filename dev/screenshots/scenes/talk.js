@@ -40,6 +40,15 @@ export default {
     );
     await preview.waitForText('Rui dropped out');
   },
+  async 'not-chosen'(preview) {
+    await openTalkScreen(preview);
+    await preview.connect(VAN);
+    await preview.evaluate(
+      ({controls}, host) => controls.fakeMumble.kick(host, 'Wrong group'),
+      ALPINE_HOST,
+    );
+    await preview.waitForText('Choose who hears you');
+  },
   async 'listen-only'(preview) {
     await denyMicrophone(preview);
     await openTalkScreen(preview);

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSession} from '../../hooks/useSessions';
 import {spacing} from '../../theme';
@@ -24,12 +24,10 @@ const ChannelList = ({serverId, header}) => {
       isStale: session.state !== 'connected',
     })) ?? NO_TREE;
   const [expandedById, setExpandedById] = useState({});
-  const latestRows = useMemo(
+  const rows = useMemo(
     () => buildChannelRows({channels, users, ownChannelId, expandedById}),
     [channels, users, ownChannelId, expandedById],
   );
-  // Rendered in slices, so a busy server's changes never hold up audio.
-  const rows = useDeferredValue(latestRows);
   const [ownRowIndex] = useState(() => rows.findIndex(row => row.isOwn));
 
   const setExpanded = useCallback(

@@ -6,13 +6,13 @@ import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
-import {useSheet} from '../../context/SheetContext';
 import {useIsSpeaking} from '../../hooks/useSessions';
 import useUserPref from '../../hooks/useUserPref';
 import {sizes, spacing, tones} from '../../theme';
 import getUserCondition from './getUserCondition';
 import TreeRow from './TreeRow';
 import UserSheet from './UserSheet';
+import useSessionSheet from './useSessionSheet';
 
 const PrefPill = ({muted, volumePct}) => {
   const {t} = useTranslation();
@@ -33,7 +33,7 @@ const PrefPill = ({muted, volumePct}) => {
 
 const UserRow = ({serverId, user, isSelf, ...frameProps}) => {
   const {t} = useTranslation();
-  const {showSheet} = useSheet();
+  const showSheet = useSessionSheet(serverId);
   const isSpeaking = useIsSpeaking(serverId, user.session);
   const pref = useUserPref(serverId, user.name);
   const condition = getUserCondition(user);

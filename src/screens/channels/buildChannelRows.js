@@ -1,4 +1,4 @@
-export const ROOT_CHANNEL_ID = 0;
+import {ROOT_CHANNEL_ID} from '../../mumble/constants';
 
 const compareText = (first, second) =>
   first < second ? -1 : Number(first > second);

@@ -1,6 +1,6 @@
 import {parseAddress} from '../../utils/address';
 import {parseLink} from '../../utils/links';
-import {MAX_LABEL_LENGTH} from '../../utils/schemas';
+import truncateLabel from '../../utils/truncateLabel';
 
 const LINK_PATTERN = /(mumble|leeward):\/\//i;
 
@@ -18,7 +18,7 @@ function parseLinkText(text) {
     port: String(port),
     username,
     password,
-    label: label.slice(0, MAX_LABEL_LENGTH),
+    label: truncateLabel(label),
   });
   return {values, link};
 }

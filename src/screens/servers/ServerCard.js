@@ -12,9 +12,9 @@ import useConnect from '../../hooks/useConnect';
 import useSecondsToRetry from '../../hooks/useSecondsToRetry';
 import {useSession} from '../../hooks/useSessions';
 import {sizes, spacing} from '../../theme';
+import {formatAddress} from '../../utils/address';
 import describeError from '../../utils/describeError';
 import getServerName from '../../utils/getServerName';
-import {formatAddress} from '../../utils/links';
 import ServerFacts from './ServerFacts';
 import ServerSheet from './ServerSheet';
 import useServerActions from './useServerActions';
@@ -70,7 +70,8 @@ const ServerCard = ({server}) => {
               <AppText
                 variant="secondary"
                 color="secondaryText"
-                numberOfLines={isLargeText ? 2 : 1}>
+                maxScale={1.5}
+                numberOfLines={1}>
                 {name === formatAddress(server)
                   ? t('servers.asUser', {username: server.username})
                   : formatAddress(server)}

@@ -7,8 +7,8 @@ import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useServerSnapshot} from '../../hooks/useServers';
 import {useSession} from '../../hooks/useSessions';
+import {formatAddress} from '../../utils/address';
 import getServerName from '../../utils/getServerName';
-import {formatAddress} from '../../utils/links';
 import hasAdminRights from '../admin/hasAdminRights';
 import useServerActions from './useServerActions';
 

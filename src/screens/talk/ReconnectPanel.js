@@ -10,7 +10,7 @@ import describeError from '../../utils/describeError';
 import CountdownRing from './CountdownRing';
 import useTalk from './useTalk';
 
-const MIN_STACKED_HEIGHT = 360;
+const MIN_STACKED_HEIGHT = 400;
 const RING_SIZES = {stacked: 168, inline: 88};
 
 const ReconnectPanel = () => {

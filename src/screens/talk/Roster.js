@@ -6,13 +6,13 @@ import Avatar from '../../components/Avatar';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
-import {useSheet} from '../../context/SheetContext';
 import {useIsSpeaking, useSession} from '../../hooks/useSessions';
 import useStore from '../../hooks/useStore';
 import useUserPref from '../../hooks/useUserPref';
 import {sizes, spacing} from '../../theme';
 import {getChannelUsers} from '../channels/buildChannelRows';
 import UserSheet from '../channels/UserSheet';
+import useSessionSheet from '../channels/useSessionSheet';
 
 const RIDER_WIDTH = 80;
 const RIDER_EVENTS = {
@@ -21,7 +21,7 @@ const RIDER_EVENTS = {
 };
 
 const Rider = memo(({serverId, user, isCompact}) => {
-  const {showSheet} = useSheet();
+  const showSheet = useSessionSheet(serverId);
   const isSpeaking = useIsSpeaking(serverId, user.session);
   const {muted} = useUserPref(serverId, user.name);
   const idleColor = muted ? 'danger' : 'text';

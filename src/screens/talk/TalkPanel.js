@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {moderateScale} from 'react-native-size-matters';
 import AppText from '../../components/AppText';
@@ -7,12 +8,14 @@ import {radii, spacing, tones} from '../../theme';
 import TalkButton from './TalkButton';
 import useTalk from './useTalk';
 
-const ICON_SIZE = moderateScale(88);
+const MAX_ICON_SIZE = moderateScale(96);
+const ICON_SHARE_OF_HEIGHT = 0.26;
 const LONG_HEADLINE_LENGTH = 12;
 
 /** The talk key and the state in one: colour, icon and word together. */
 const TalkPanel = () => {
   const talk = useTalk();
+  const [height, setHeight] = useState(Infinity);
   const {colors} = useTheme();
   const {foreground, background} = tones[talk.tone];
   const isFilled = talk.tone === 'primary' || talk.tone === 'transmitting';
@@ -23,8 +26,15 @@ const TalkPanel = () => {
   const headline =
     talk.status === 'receiving' ? talk.speakerNames.join(', ') : talk.headline;
   return (
-    <TalkButton testID="talk-panel" style={[styles.panel, colorStyle]}>
-      <Icon name={talk.icon} size={ICON_SIZE} color={foreground} />
+    <TalkButton
+      testID="talk-panel"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.panel, colorStyle]}>
+      <Icon
+        name={talk.icon}
+        size={Math.min(MAX_ICON_SIZE, height * ICON_SHARE_OF_HEIGHT)}
+        color={foreground}
+      />
       <AppText
         variant={headline.length > LONG_HEADLINE_LENGTH ? 'title' : 'display'}
         color={foreground}

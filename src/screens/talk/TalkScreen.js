@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import DeferredMount from '../../components/DeferredMount';
 import Screen from '../../components/Screen';
 import SessionPill from '../../components/SessionPill';
 import {useTheme} from '../../context/ThemeContext';
@@ -40,18 +41,18 @@ const TalkScreen = ({navigation}) => {
 
   const panel = isLinkUp ? <TalkPanel /> : <ReconnectPanel />;
   const context = (
-    <>
+    <DeferredMount>
+      <TalkTargets />
       <CallBanners />
       <DegradedStagesBanner />
       <Roster serverId={serverId} isCompact={height < COMPACT_WINDOW_HEIGHT} />
-      <TalkTargets />
-    </>
+    </DeferredMount>
   );
   const controls = (
-    <>
+    <DeferredMount>
       {isLinkUp && <MicrophoneStatus />}
       <CallControls />
-    </>
+    </DeferredMount>
   );
 
   return (

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {createStore} from 'zustand/vanilla';
 import {useApplication} from '../../../context/ApplicationContext';
 import useDisplayInterval from '../../../hooks/useDisplayInterval';
@@ -22,8 +22,10 @@ export default function useDiagnosticsStore() {
       return () => engine.setDiagnosticsEnabled(false);
     }, [engine]),
   );
+  // Each update would restart the sliced first render of the screen.
+  const isScreenMounted = useDeferredValue(true, false);
   useDisplayInterval(
-    () => store.setState(readDiagnostics()),
+    () => isScreenMounted && store.setState(readDiagnostics()),
     REFRESH_INTERVAL_MS,
   );
 
