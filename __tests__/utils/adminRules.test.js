@@ -56,6 +56,7 @@ describe('rights', () => {
     {id: 1, parentId: 0, permissions: 0},
     {id: 2, parentId: 1, permissions: makeChannel},
     {id: 3, parentId: 0, permissions: makeChannel, isTemporary: true},
+    {id: 4, parentId: 0, permissions: PERMISSIONS.makeTemporaryChannel},
   ];
   const session = {
     state: 'connected',
@@ -73,8 +74,13 @@ describe('rights', () => {
   });
 
   test('a channel cannot move into its own subchannel', () => {
-    expect(canHoldChannel(session, 2, 3)).toBe(true);
-    expect(canHoldChannel(session, 2, 1)).toBe(false);
+    expect(canHoldChannel(session, 2, {id: 4})).toBe(true);
+    expect(canHoldChannel(session, 2, {id: 1})).toBe(false);
+  });
+
+  test('only a temporary channel goes where only those may be created', () => {
+    expect(canHoldChannel(session, 4, {isTemporary: true})).toBe(true);
+    expect(canHoldChannel(session, 4, {isTemporary: false})).toBe(false);
   });
 });
 

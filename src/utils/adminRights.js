@@ -70,11 +70,15 @@ export function getGatherableUsers(session, channelId) {
   );
 }
 
-/** Whether `channelId` (undefined for a new channel) may be placed inside `parentId`. */
-export function canHoldChannel(session, parentId, channelId) {
+/** Whether a channel, whose `id` is undefined while it is new, may be placed inside `parentId`. */
+export function canHoldChannel(session, parentId, {id, isTemporary}) {
   let ancestor = session.channels.get(parentId);
-  while (ancestor && ancestor.id !== channelId) {
+  while (ancestor && ancestor.id !== id) {
     ancestor = session.channels.get(ancestor.parentId);
   }
-  return !ancestor && getChannelRights(session, parentId).canCreate;
+  const rights = getChannelRights(session, parentId);
+  const hasRight = isTemporary
+    ? rights.canCreateTemporary
+    : rights.canCreatePermanent;
+  return !ancestor && rights.canCreate && hasRight;
 }

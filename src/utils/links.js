@@ -3,7 +3,7 @@ import CodedError from './CodedError';
 import extractLink from './extractLink';
 import {PROXY_TYPES} from './schemas';
 
-export {DEFAULT_PORT, formatAddress, parseAddress};
+export {parseAddress};
 
 export const MAX_TEXT_LENGTH = 8192;
 

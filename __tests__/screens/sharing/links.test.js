@@ -69,6 +69,15 @@ describe('a link to a new server', () => {
     expect(getServers(app)).toEqual([]);
   });
 
+  test('saves nothing on Cancel', async () => {
+    const app = await renderApplication();
+    await receiveInvitation(app, {username: 'Sam'});
+
+    await app.press('Cancel');
+
+    expect(getServers(app)).toEqual([]);
+  });
+
   test('does not connect on Save', async () => {
     const app = await renderApplication();
     await receiveInvitation(app, {username: 'Sam', label: 'Tour'});

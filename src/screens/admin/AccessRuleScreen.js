@@ -35,7 +35,7 @@ const NEW_ENTRY = {
 };
 
 const AccessRuleScreen = ({route}) => {
-  const {serverId, channelId, entry, groupNames} = route.params;
+  const {serverId, channelId, channelName, entry, groupNames} = route.params;
   const {t} = useTranslation();
   const {showSheet} = useSheet();
   const runAction = useAction();
@@ -107,7 +107,7 @@ const AccessRuleScreen = ({route}) => {
           />
         </Card>
       </Section>
-      <Section title={t('admin.rule.where')}>
+      <Section title={t('admin.rule.whereNamed', {name: channelName})}>
         <ChoiceTiles
           label={t('admin.rule.where')}
           options={Object.keys(SCOPES).map(value => ({

@@ -23,6 +23,7 @@ const AccessRulesScreen = ({navigation, route}) => {
     navigation.navigate('AccessRule', {
       serverId,
       channelId,
+      channelName,
       entry,
       groupNames: acl.groups.map(group => group.name),
     });

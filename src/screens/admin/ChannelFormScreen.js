@@ -35,7 +35,10 @@ const PlacementCard = ({serverId, channelId, control}) => {
               serverId={serverId}
               title={t('admin.channel.parentTitle')}
               isOffered={parent =>
-                canHoldChannel(session, parent.id, channelId)
+                canHoldChannel(session, parent.id, {
+                  id: channelId,
+                  isTemporary: temporaryField.value,
+                })
               }
               onPick={parent => parentField.onChange(parent.id)}
             />,

@@ -15,7 +15,7 @@ export const STATE_STYLES = {
 
 const PermissionRow = ({name, state, onChange}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
   const title = t(`permissions.${name}`);
 
   const renderSegment = ([
@@ -36,7 +36,11 @@ const PermissionRow = ({name, state, onChange}) => {
         aria-checked={isSelected}
         aria-label={`${title}: ${label}`}
         onPress={() => onChange(segmentState)}
-        style={[styles.segment, isSelected && selectedStyle]}>
+        style={[
+          styles.segment,
+          isLargeText && styles.wideSegment,
+          isSelected && selectedStyle,
+        ]}>
         <Icon name={icon} size={20} color={foreground} />
         <AppText variant="caption" color={foreground} maxScale={1.3}>
           {label}
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  wideSegment: {minWidth: 88},
 });
 
 export default PermissionRow;

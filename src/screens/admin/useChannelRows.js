@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useSession} from '../../hooks/useSessions';
 import {getChannelPath} from '../../sessions/channelPath';
-import {buildChannelRows} from '../channels/buildChannelRows';
+import {buildChannelRows} from '../../utils/buildChannelRows';
 
 function listChannels(channels) {
   const expandedById = Object.fromEntries(

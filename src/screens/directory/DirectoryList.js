@@ -87,7 +87,7 @@ const DirectoryList = ({entries, pingStore}) => {
       <View style={styles.toolbar}>
         <TextField
           label={t('sharing.directory.search')}
-          placeholder={t('sharing.directory.search')}
+          placeholder={t('sharing.directory.searchPlaceholder')}
           isLabelHidden
           icon="magnify"
           returnKeyType="search"

@@ -9,7 +9,7 @@ import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
 import {findSavedProxy, saveProxyLink} from '../../utils/linkImport';
 import {formatAddress} from '../../utils/address';
-import {PROXY_ICON} from '../proxies/proxyText';
+import {PROXY_ICON} from '../../utils/proxyText';
 import FieldTable from './FieldTable';
 
 const ProxyLinkSheet = ({link, onSaved}) => {

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import SheetHeader from '../../components/SheetHeader';
@@ -13,15 +14,16 @@ import useAction from '../../hooks/useAction';
 import useConnect from '../../hooks/useConnect';
 import {isLive} from '../../sessions/snapshot';
 import {usesProxy} from '../../storage/createProxies';
+import {spacing} from '../../theme';
+import {formatAddress} from '../../utils/address';
 import getServerName from '../../utils/getServerName';
 import {
   findSavedServer,
   getLinkConflicts,
   saveServerLink,
 } from '../../utils/linkImport';
-import {formatAddress} from '../../utils/address';
 import {GLOBAL_PROXY_ID, serverFormSchema} from '../../utils/schemas';
-import useProxies from '../proxies/useProxies';
+import useProxies from '../../hooks/useProxies';
 import FieldTable from './FieldTable';
 import PinConflict from './PinConflict';
 
@@ -176,14 +178,30 @@ const ServerLinkSheet = ({link, onSaved}) => {
         disabled={formState.isSubmitting}
         onPress={saveAndConnect}
       />
-      <Button
-        variant="secondary"
-        label={t(isConnected ? 'common.cancel' : 'common.save')}
-        disabled={formState.isSubmitting}
-        onPress={isConnected ? hideSheet : saveServer}
-      />
+      <View style={styles.buttonRow}>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={hideSheet}
+          style={styles.button}
+        />
+        {!isConnected && (
+          <Button
+            variant="secondary"
+            label={t('common.save')}
+            disabled={formState.isSubmitting}
+            onPress={saveServer}
+            style={styles.button}
+          />
+        )}
+      </View>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  buttonRow: {flexDirection: 'row', gap: spacing.md},
+  button: {flex: 1},
+});
 
 export default ServerLinkSheet;

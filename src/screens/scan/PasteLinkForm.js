@@ -46,7 +46,7 @@ const PasteLinkForm = ({onLink}) => {
       <TextField
         label={t('sharing.scan.linkLabel')}
         icon="link-variant"
-        placeholder="mumble://voice.example.org"
+        placeholder="mumble://…"
         inputMode="url"
         returnKeyType="go"
         value={text}

@@ -1,12 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import Banner from '../../components/Banner';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
+import {useTheme} from '../../context/ThemeContext';
 import useIsForeground from '../../hooks/useIsForeground';
 import useStore from '../../hooks/useStore';
+import {spacing} from '../../theme';
 import describeError from '../../utils/describeError';
 import {parseImportableLink} from '../../utils/linkImport';
 import LinkSheet from '../links/LinkSheet';
@@ -21,6 +24,7 @@ const ScanQrScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {services, ride} = useApplication();
   const {showSheet, isSheetOpen} = useSheet();
+  const {isShort} = useTheme();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const permission = useStore(ride.permissions.store, state => state.camera);
@@ -106,17 +110,28 @@ const ScanQrScreen = ({navigation}) => {
           }}
         />
       )}
-      {permission === 'granted' && !hasCameraFailed && (
-        <Viewfinder
-          isActive={isFocused && isForeground && !isConfirming}
-          error={scanError}
-          onScan={handleScan}
-          onError={() => setHasCameraFailed(true)}
-        />
-      )}
-      <PasteLinkForm onLink={confirmLink} />
+      <View style={[styles.content, isShort && styles.sideBySide]}>
+        {permission === 'granted' && !hasCameraFailed && (
+          <Viewfinder
+            isActive={isFocused && isForeground && !isConfirming}
+            error={scanError}
+            onScan={handleScan}
+            onError={() => setHasCameraFailed(true)}
+          />
+        )}
+        <View style={[styles.form, isShort && styles.fill]}>
+          <PasteLinkForm onLink={confirmLink} />
+        </View>
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: spacing.md},
+  sideBySide: {flexDirection: 'row', gap: spacing.xl},
+  form: {gap: spacing.md},
+  fill: {flex: 1},
+});
 
 export default ScanQrScreen;

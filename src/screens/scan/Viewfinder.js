@@ -38,7 +38,7 @@ const Viewfinder = ({error, ...scannerProps}) => {
 
 const styles = StyleSheet.create({
   frame: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: 240,
     padding: spacing.md,
     borderRadius: radii.panel,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import {useApplication} from '../../context/ApplicationContext';
 import {formatProxyLink} from '../../utils/links';
-import {formatProxySummary} from '../proxies/proxyText';
+import {formatProxySummary} from '../../utils/proxyText';
 import PasswordSwitch from './PasswordSwitch';
 import ShareLayout from './ShareLayout';
 

@@ -13,8 +13,8 @@ import {usesProxy} from '../../storage/createProxies';
 import {formatAddress} from '../../utils/address';
 import getServerName from '../../utils/getServerName';
 import {formatServerLink} from '../../utils/links';
-import {PROXY_ICON} from '../proxies/proxyText';
-import useProxies from '../proxies/useProxies';
+import {PROXY_ICON} from '../../utils/proxyText';
+import useProxies from '../../hooks/useProxies';
 import PasswordSwitch from './PasswordSwitch';
 import ShareLayout from './ShareLayout';
 
