@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import SecretForm from '../../components/SecretForm';
+import SheetHeader from '../../components/SheetHeader';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
 import useConfirm from '../../hooks/useConfirm';
-import ImportPasswordSheet from './ImportPasswordSheet';
 
 /** Returns `importIdentity()`, which picks a PKCS#12 file and asks before it replaces the identity. */
 export default function useIdentityImport({currentSha256, onReplaced}) {
@@ -42,29 +43,41 @@ export default function useIdentityImport({currentSha256, onReplaced}) {
     }
   }
 
-  async function openFile(bytes, password) {
-    try {
-      await offerReplacement(await certificates.importPkcs12(bytes, password));
-      return true;
-    } catch (error) {
-      if (error.code === 'wrongPassword') {
-        return false;
-      }
-      throw error;
-    }
+  function askForPassword({name, bytes}) {
+    showSheet(
+      <>
+        <SheetHeader
+          icon="file-lock"
+          title={t('sharing.identity.unlockTitle')}
+          message={t('sharing.identity.unlockMessage', {fileName: name})}
+        />
+        <SecretForm
+          label={t('sharing.identity.filePassword')}
+          submitLabel={t('sharing.identity.unlockAction')}
+          onSubmit={async password => {
+            const identity = await certificates.importPkcs12(bytes, password);
+            // The confirmation replaces this sheet, so a later failure needs a toast.
+            await runAction(() => offerReplacement(identity));
+          }}
+        />
+      </>,
+    );
   }
 
   return () =>
     runAction(async () => {
       const file = await files.pickFile();
-      // Desktop Mumble exports with an empty password.
-      if (file && !(await openFile(file.bytes, ''))) {
-        showSheet(
-          <ImportPasswordSheet
-            fileName={file.name}
-            openFile={password => openFile(file.bytes, password)}
-          />,
-        );
+      if (!file) {
+        return;
+      }
+      try {
+        // Desktop Mumble exports with an empty password.
+        await offerReplacement(await certificates.importPkcs12(file.bytes, ''));
+      } catch (error) {
+        if (error.code !== 'wrongPassword') {
+          throw error;
+        }
+        askForPassword(file);
       }
     });
 }
