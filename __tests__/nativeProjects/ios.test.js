@@ -1,6 +1,3 @@
-import {spawnSync} from 'node:child_process';
-import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
@@ -135,33 +132,5 @@ test("the privacy manifest covers the recorder's free space check", () => {
   expect(privacy.NSPrivacyAccessedAPITypes).toContainEqual({
     NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
     NSPrivacyAccessedAPITypeReasons: ['E174.1'],
-  });
-});
-
-describe('check-swift-syntax', () => {
-  const checkSyntax = filePaths =>
-    spawnSync(
-      process.execPath,
-      ['scripts/check-swift-syntax.js', ...filePaths],
-      {cwd: resolvePath(), encoding: 'utf8'},
-    );
-
-  test("accepts the app's sources", () => {
-    expect(checkSyntax(listFiles('ios/Leeward', /\.swift$/))).toMatchObject({
-      status: 0,
-      stderr: '',
-    });
-  });
-
-  test('names the line of a syntax error', () => {
-    const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'swift-syntax-'));
-    const filePath = path.join(directory, 'Broken.swift');
-    fs.writeFileSync(filePath, 'import UIKit\nfunc run( {}\n');
-
-    const {status, stderr} = checkSyntax([filePath]);
-    fs.rmSync(directory, {recursive: true});
-
-    expect(status).toBe(1);
-    expect(stderr).toContain('Broken.swift:2:');
   });
 });

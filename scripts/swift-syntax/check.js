@@ -1,5 +1,5 @@
 /**
- * Usage: node scripts/check-swift-syntax.js FILE...
+ * Usage: node scripts/swift-syntax/check.js FILE...
  * Prints the position of each syntax error and exits with status 1 if there is one. It does not check types.
  */
 const fs = require('node:fs');
@@ -16,7 +16,7 @@ function findErrorNodes(node) {
 
 const filePaths = process.argv.slice(2);
 if (filePaths.length === 0) {
-  console.error('Usage: node scripts/check-swift-syntax.js FILE...');
+  console.error('Usage: node scripts/swift-syntax/check.js FILE...');
   process.exit(2);
 }
 
