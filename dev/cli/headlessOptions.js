@@ -1,6 +1,7 @@
 import {parseArgs} from 'node:util';
 import {PROFILE_NAMES} from '../../src/audio/capture/profiles';
-import {parseAddress, parseLink} from '../../src/utils/links';
+import {parseAddress} from '../../src/utils/address';
+import {parseLink} from '../../src/utils/links';
 
 const MODES = ['ptt', 'vad', 'open'];
 const PROFILES = [...PROFILE_NAMES, 'auto'];

@@ -3,8 +3,6 @@ import CodedError from './CodedError';
 import extractLink from './extractLink';
 import {PROXY_TYPES} from './schemas';
 
-export {parseAddress};
-
 export const MAX_TEXT_LENGTH = 8192;
 
 // The desktop client refuses a link whose version is above its own.
