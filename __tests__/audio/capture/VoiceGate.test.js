@@ -39,6 +39,13 @@ test('holds through a 500 ms pause', () => {
   expect(feedGate(gate, 50, SILENCE).isOpen).toBe(true);
 });
 
+test('closes within 400 ms of doubtful speech', () => {
+  const gate = feedGate(new VoiceGate(), 20, {...SPEECH, probability: 0.8});
+  expect(gate.isOpen).toBe(true);
+
+  expect(feedGate(gate, 40, SILENCE).isOpen).toBe(false);
+});
+
 test('closes within 1 s of the end of speech', () => {
   const gate = feedGate(new VoiceGate(), 20, SPEECH);
 

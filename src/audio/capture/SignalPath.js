@@ -55,7 +55,7 @@ export class SignalPath {
     gate.update(powerToDb(denoisedPower), speechProbability, vadMarginDb);
     this.inputNoise.update(powerToDb(this.highPass.outputPower), gate.isOpen);
 
-    // The voicing check marks only parts of vowels, too little to steer the gain.
+    // The voicing check does not mark the pauses between words.
     const isSpeech = outputTensor
       ? speechProbability > SPEECH_PROBABILITY_THRESHOLD
       : gate.isLoud;

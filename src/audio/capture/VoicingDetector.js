@@ -8,17 +8,18 @@ const MIN_LAG = DECIMATED_RATE / 400;
 const MAX_LAG = DECIMATED_RATE / 80;
 const HISTORY_SIZE = WINDOW_SIZE + MAX_LAG + 1;
 
-const MIN_CORRELATION = 0.6;
+const MIN_CORRELATION = 0.7;
 // A multiple of the period must beat the period itself by this factor.
 const LONGER_LAG_PENALTY = 1.1;
 const MAX_PITCH_STEP = 0.08;
 // The first blocks of a run include the onset, which a drone has too.
-const ONSET_BLOCKS = 3;
-const MIN_RUN_BLOCKS = 7;
+const ONSET_BLOCKS = 2;
+const MIN_RUN_BLOCKS = 4;
 const RECENT_BLOCKS = 12;
-const MIN_PITCH_RANGE = 0.04;
-const MIN_LEVEL_RANGE_DB = 6;
+const MIN_PITCH_RANGE = 0.03;
 
+// Consonants and short vowels fail the check, so its verdict lasts beyond each vowel that passes.
+const HANGOVER_BLOCKS = 60;
 const SPEECH_PROBABILITY = 0.999;
 const NOISE_PROBABILITY = 0.01;
 
@@ -26,7 +27,7 @@ const measureRange = values => Math.max(...values) - Math.min(...values);
 
 /**
  * Replaces the model's speech probability while the denoiser is off. Speech is
- * periodic, unlike wind or a fan, and its pitch or level moves, unlike a drone.
+ * periodic, unlike wind or a fan, and its pitch moves, unlike a drone.
  */
 export class VoicingDetector {
   constructor() {
@@ -34,36 +35,41 @@ export class VoicingDetector {
     this.correlations = new Float32Array(MAX_LAG + 2);
     this.logPeriod = 0;
     this.runBlockCount = 0;
+    this.blocksSinceVowel = Infinity;
     this.recentLogPeriods = [];
-    this.recentLevelsDb = [];
   }
 
   /** Returns the speech probability of `block`. */
   processBlock(block) {
+    this.blocksSinceVowel = this.detectVowel(block)
+      ? 0
+      : this.blocksSinceVowel + 1;
+    return this.blocksSinceVowel < HANGOVER_BLOCKS
+      ? SPEECH_PROBABILITY
+      : NOISE_PROBABILITY;
+  }
+
+  detectVowel(block) {
     this.appendDecimated(block);
-    const energy = this.correlateHistory();
+    this.correlateHistory();
     const logPeriod = Math.log(this.findPeriod());
     const continuesRun = Math.abs(logPeriod - this.logPeriod) < MAX_PITCH_STEP;
     this.logPeriod = logPeriod;
     this.runBlockCount = continuesRun ? this.runBlockCount + 1 : 0;
 
-    const {recentLogPeriods, recentLevelsDb} = this;
+    const {recentLogPeriods} = this;
     if (this.runBlockCount < ONSET_BLOCKS) {
       recentLogPeriods.length = 0;
-      recentLevelsDb.length = 0;
-      return NOISE_PROBABILITY;
+      return false;
     }
     recentLogPeriods.push(logPeriod);
-    recentLevelsDb.push(10 * Math.log10(energy));
     if (recentLogPeriods.length > RECENT_BLOCKS) {
       recentLogPeriods.shift();
-      recentLevelsDb.shift();
     }
-    const isSpeech =
+    return (
       this.runBlockCount >= MIN_RUN_BLOCKS &&
-      (measureRange(recentLogPeriods) > MIN_PITCH_RANGE ||
-        measureRange(recentLevelsDb) > MIN_LEVEL_RANGE_DB);
-    return isSpeech ? SPEECH_PROBABILITY : NOISE_PROBABILITY;
+      measureRange(recentLogPeriods) > MIN_PITCH_RANGE
+    );
   }
 
   appendDecimated(block) {
@@ -90,7 +96,7 @@ export class VoicingDetector {
     return sum;
   }
 
-  /** Fills `correlations` with normalized values and returns the window's energy. */
+  /** Fills `correlations` with normalized values. */
   correlateHistory() {
     const {history} = this;
     const energy = this.sumProducts(0, 0);
@@ -102,7 +108,6 @@ export class VoicingDetector {
       this.correlations[lag] =
         this.sumProducts(0, lag) / Math.sqrt(energy * laggedEnergy + 1e-20);
     }
-    return energy;
   }
 
   /** Returns the pitch period in decimated samples, or NaN if the window is not periodic. */
