@@ -27,5 +27,7 @@ test('throws for a closed decoder', () => {
 
   decoder.close();
 
-  expect(() => decoder.conceal(new Float32Array(480), 480)).toThrow('is closed');
+  expect(() => decoder.conceal(new Float32Array(480), 480)).toThrow(
+    'is closed',
+  );
 });
