@@ -121,7 +121,7 @@ def convert_model(weights: Weights) -> bytes:
     lstm_lengths = [2 * matrix.shape[1] for name, matrix in weights.items() if "weight_hh" in name]
     lengths = [BLOCK_LENGTH, 1, DELAY_LENGTH, DELAY_LENGTH, features.BAND_COUNT, 1, *lstm_lengths]
 
-    @tf.function(input_signature=[tf.TensorSpec([1, sum(lengths)], tf.float32, "block_and_state")])
+    @tf.function(input_signature=[tf.TensorSpec([1, sum(lengths)], tf.float32, "step_input")])
     def process_block(inputs: tf.Tensor) -> tf.Tensor:
         block, minimum_gain, history, overlap, mean, mean_weight, *states = tf.split(inputs, lengths, axis=1)
         frame = tf.concat([history, block], axis=1)

@@ -12,26 +12,39 @@ LOSS_WEIGHTS = {"spectrum": 100, "error_db": 0.18, "envelope": 8, "speech": 1.2}
 MAGNITUDE_EXPONENT = 0.3
 COMPLEX_FRACTION = 0.3
 ENVELOPE_FRAME_COUNT = 32
+MIN_POWER = 1e-12
+NEGLIGIBLE_ERROR_POWER = 0.01
 
 BIN_COUNTS = torch.tensor(BAND_WIDTHS, dtype=torch.float32)
 THIRD_OCTAVE_OF_BAND = np.round(3 * np.log2(BAND_CENTERS_HZ / 150))
 THIRD_OCTAVE_MATRIX = torch.tensor(THIRD_OCTAVE_OF_BAND[:, None] == np.arange(15)) * BIN_COUNTS[:, None]
 
 
+def compress_power(power: Tensor) -> Tensor:
+    """Return the magnitude raised to MAGNITUDE_EXPONENT."""
+    return power.clamp(min=MIN_POWER).pow(MAGNITUDE_EXPONENT / 2)
+
+
 def compute_spectrum_loss(gain_logits: Tensor, batch: Batch) -> Tensor:
-    """Squared error of power-law compressed spectra, part on magnitudes and part on complex values."""
-    log_noisy, log_clean = torch.log(batch.noisy_power + 1e-12), torch.log(batch.clean_power + 1e-12)
-    phase_cosine = batch.cross_power * torch.exp(-0.5 * (log_noisy + log_clean))
-    expected = torch.exp(MAGNITUDE_EXPONENT / 2 * log_clean)
-    phase_penalty = 2 * COMPLEX_FRACTION * expected * (1 - phase_cosine)
-    actual = torch.exp(MAGNITUDE_EXPONENT * functional.logsigmoid(gain_logits).add(log_noisy, alpha=0.5))
-    return functional.mse_loss(actual, expected) + (actual * phase_penalty).mean()
+    """Squared error of power-law compressed spectra, part on magnitudes and part on complex values.
+
+    By the law of cosines, the complex error is the magnitude error plus 2 a b (1 - cos(angle)),
+    and a real gain leaves the angle between the noisy and the clean spectrum unchanged.
+    """
+    compressed_gains = functional.logsigmoid(gain_logits).mul(MAGNITUDE_EXPONENT).exp()
+    actual = compressed_gains * compress_power(batch.noisy_power)
+    expected = compress_power(batch.clean_power)
+    coherence = batch.cross_power / (batch.noisy_power * batch.clean_power).sqrt().clamp(min=MIN_POWER)
+    angle_error = 2 * actual * expected * (1 - coherence)
+    return functional.mse_loss(actual, expected) + COMPLEX_FRACTION * angle_error.mean()
 
 
 def compute_error_db(gains: Tensor, output_power: Tensor, batch: Batch) -> Tensor:
     """Mean over streams of the waveform error's power in dB, which tracks SI-SDR."""
-    error = (output_power + batch.clean_power).addcmul(gains, batch.cross_power, value=-2) @ BIN_COUNTS
-    return 10 * torch.log10(error.mean(dim=0).clamp(min=0) + 0.01).mean()
+    band_errors = output_power - 2 * gains * batch.cross_power + batch.clean_power
+    stream_errors = functional.relu(torch.einsum("fsb,b->s", band_errors, BIN_COUNTS) / len(band_errors))
+    # Errors below NEGLIGIBLE_ERROR_POWER stop counting, so that easy streams do not dominate the gradient.
+    return (stream_errors + NEGLIGIBLE_ERROR_POWER).log10().mul(10).mean()
 
 
 def compute_envelope_loss(output_power: Tensor, batch: Batch) -> Tensor:

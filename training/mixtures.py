@@ -14,6 +14,10 @@ from synthesis import draw_log_uniform
 HIGH_PASS = signal.butter(4, 150, "highpass", fs=SAMPLE_RATE, output="sos").astype(np.float32)
 TELEPHONE_BAND = signal.ellip(6, 1, 60, 3600, fs=SAMPLE_RATE, output="sos").astype(np.float32)
 
+# On the road, and at a stop or a desk.
+SNR_RANGES_DB = ((-12, 9), (10, 55))
+SNR_RANGE_PROBABILITIES = (0.88, 0.12)
+
 GENERATORS = {
     "synthetic-wind": synthesis.generate_wind,
     "synthetic-engine": synthesis.generate_engine,
@@ -122,7 +126,7 @@ class SceneSampler:
         clean = draw_excerpt(rng, recording, length, draw_log_uniform(rng, 0.86, 1.17), 2.5)
         speech_rms = 10 ** (rng.uniform(-50, -14) / 20)
         clean *= draw_speech_mask(rng, clean) * (speech_rms / compute_high_passed_rms(clean))
-        snr_db = rng.uniform(10, 55) if rng.random() < 0.12 else rng.uniform(-12, 9)
+        snr_db = rng.uniform(*rng.choice(SNR_RANGES_DB, p=SNR_RANGE_PROBABILITIES))
         noisy = clean + self.draw_background(length) * (speech_rms / 10 ** (snr_db / 20))
         if rng.random() < (0.04 if clean.any() else 0.55):
             # Its start resembles a vowel, so the speech probability needs many examples.

@@ -81,29 +81,44 @@ def generate_harmonics(rng: Generator, frequency_hz: np.ndarray, amplitudes: np.
     return normalize_rms(play_wavetable(fft.irfft(spectrum, WAVETABLE_LENGTH), frequency_hz))
 
 
-def generate_wind(rng: Generator, length: int) -> Samples:
-    """Gusting turbulence that brightens with its level, with optional buffeting, howl and saturation."""
-    envelope = draw_envelope(rng, length, rng.uniform(0, 8), draw_log_uniform(rng, 0.2, 4))
-    envelope *= draw_envelope(rng, length, rng.uniform(0, 6), draw_log_uniform(rng, 5, 90))
+def draw_wind_pressure(rng: Generator, length: int) -> Samples:
+    """Return an amplitude envelope with unit RMS: gusts, eddies and sometimes periodic buffeting."""
+    gusts = draw_envelope(rng, length, rng.uniform(0, 8), draw_log_uniform(rng, 0.2, 4))
+    eddies = draw_envelope(rng, length, rng.uniform(0, 6), draw_log_uniform(rng, 5, 90))
+    buffeting = 0.0
     if rng.random() < 0.2:
         buffeting_hz = draw_log_uniform(rng, 4, 30) * np.exp(0.15 * draw_contour(rng, length, 2))
-        envelope *= 1 + rng.uniform(0.2, 0.7) * generate_harmonics(rng, buffeting_hz, np.ones(1))
-    envelope = normalize_rms(envelope)
-    corner_hz, order = draw_log_uniform(rng, 40, 900), rng.uniform(1, 4)
-    wind = envelope * generate_colored_noise(rng, length, draw_low_pass(rng, corner_hz, order))
-    hiss = generate_colored_noise(rng, length, draw_low_pass(rng, corner_hz * rng.uniform(1.5, 5), order))
-    wind += draw_log_uniform(rng, 0.01, 0.4) * np.minimum(envelope * envelope, 12) * hiss
+        buffeting = rng.uniform(0.2, 0.7) * generate_harmonics(rng, buffeting_hz, np.ones(1))
+    return normalize_rms(gusts * eddies * (1 + buffeting))
+
+
+def generate_howl(rng: Generator, length: int) -> Samples:
+    """A narrow band of noise whose frequency wanders, like air across a visor's edge."""
+    wander = rng.uniform(0.03, 0.25) * draw_contour(rng, length, draw_log_uniform(rng, 0.3, 2))
+    center_hz = draw_log_uniform(rng, 200, 1500) * np.exp(wander)
+    carrier = generate_harmonics(rng, center_hz, rng.uniform(0, 0.5) ** np.arange(3))
+    return carrier * expand_control(draw_contour(rng, length, draw_log_uniform(rng, 10, 200)))
+
+
+def overload_microphone(rng: Generator, samples: Samples) -> Samples:
+    """Drive samples, of about unit RMS, into soft or hard saturation."""
+    driven = samples * rng.uniform(0.25, 1.2)
+    return rng.choice([np.tanh, lambda values: values.clip(-1, 1)])(driven)
+
+
+def generate_wind(rng: Generator, length: int) -> Samples:
+    """Layers that follow one pressure envelope: rumble, hiss that grows faster than it, and a howl."""
+    pressure = draw_wind_pressure(rng, length)
+    rumble_hz = draw_log_uniform(rng, 40, 900)
+    slope = rng.uniform(1, 4)
+    rumble, hiss = (
+        generate_colored_noise(rng, length, draw_low_pass(rng, frequency_hz, slope))
+        for frequency_hz in (rumble_hz, rumble_hz * rng.uniform(1.5, 5))
+    )
+    layers = [pressure * rumble, draw_log_uniform(rng, 0.01, 0.4) * np.square(pressure).clip(max=12) * hiss]
     if rng.random() < 0.2:
-        howl_hz = draw_log_uniform(rng, 200, 1500) * np.exp(
-            rng.uniform(0.03, 0.25) * draw_contour(rng, length, draw_log_uniform(rng, 0.3, 2))
-        )
-        howl = generate_harmonics(rng, howl_hz, rng.uniform(0, 0.5) ** np.arange(3))
-        howl *= expand_control(draw_contour(rng, length, draw_log_uniform(rng, 10, 200)))
-        wind += draw_log_uniform(rng, 0.1, 2) * envelope * howl
-    if rng.random() < 0.3:
-        drive = wind * rng.uniform(0.25, 1.2)
-        wind = np.tanh(drive) if rng.random() < 0.5 else np.clip(drive, -1, 1)
-    return wind
+        layers.append(draw_log_uniform(rng, 0.1, 2) * pressure * generate_howl(rng, length))
+    return overload_microphone(rng, sum(layers)) if rng.random() < 0.3 else sum(layers)
 
 
 def draw_engine_speed(rng: Generator, length: int) -> np.ndarray:

@@ -9,14 +9,22 @@ import {loadNodeDenoiser} from '../denoiser/nodeDenoiser';
 const PROFILE_CHOICES = [...PROFILE_NAMES, 'auto'];
 const USAGE = `Usage: npm run process-audio -- --input-directory A --output-directory B [--profile ${PROFILE_CHOICES.join('|')}]`;
 
+function parseArguments() {
+  try {
+    return parseArgs({
+      options: {
+        'input-directory': {type: 'string'},
+        'output-directory': {type: 'string'},
+        profile: {type: 'string', default: 'auto'},
+      },
+    }).values;
+  } catch (error) {
+    throw new Error(`${error.message}\n${USAGE}`);
+  }
+}
+
 function parseOptions() {
-  const {values} = parseArgs({
-    options: {
-      'input-directory': {type: 'string'},
-      'output-directory': {type: 'string'},
-      profile: {type: 'string', default: 'auto'},
-    },
-  });
+  const values = parseArguments();
   if (!values['input-directory'] || !values['output-directory']) {
     throw new Error(USAGE);
   }
@@ -35,6 +43,9 @@ function parseOptions() {
 
 async function processFile(inputPath, outputDirectory, profile) {
   const samples = readWav(inputPath);
+  if (samples.length === 0) {
+    throw new Error('the data chunk contains no samples');
+  }
   // Loaded here so that a failure is an error, not the chain's fallback.
   const model = await loadNodeDenoiser();
   const {denoised, transmittedSpansMs} = await runChain(samples, {
@@ -47,6 +58,27 @@ async function processFile(inputPath, outputDirectory, profile) {
     `${outputStem}.json`,
     `${JSON.stringify({transmittedSpansMs})}\n`,
   );
+  console.log(
+    `${outputStem}.wav: ${transmittedSpansMs.length} transmitted spans`,
+  );
+}
+
+function listWavNames(inputDirectory) {
+  if (!fs.statSync(inputDirectory, {throwIfNoEntry: false})?.isDirectory()) {
+    throw new Error(`--input-directory ${inputDirectory} is not a directory`);
+  }
+  const names = fs
+    .readdirSync(inputDirectory)
+    .filter(name => /\.wav$/i.test(name));
+  if (names.length === 0) {
+    throw new Error(`--input-directory ${inputDirectory} has no WAV file`);
+  }
+  if (new Set(names.map(name => path.parse(name).name)).size < names.length) {
+    throw new Error(
+      `--input-directory ${inputDirectory} has names that differ only in the case of .wav; their outputs would collide`,
+    );
+  }
+  return names.sort();
 }
 
 function reportError(message) {
@@ -56,17 +88,14 @@ function reportError(message) {
 
 async function processDirectory() {
   const {inputDirectory, outputDirectory, profile} = parseOptions();
-  const names = fs.readdirSync(inputDirectory).filter(n => /\.wav$/i.test(n));
-  if (names.length === 0) {
-    throw new Error(`--input-directory ${inputDirectory} has no WAV file`);
-  }
+  const names = listWavNames(inputDirectory);
   fs.mkdirSync(outputDirectory, {recursive: true});
   if (fs.realpathSync(inputDirectory) === fs.realpathSync(outputDirectory)) {
     throw new Error(
       '--output-directory equals --input-directory; the input would be overwritten',
     );
   }
-  for (const name of names.sort()) {
+  for (const name of names) {
     const inputPath = path.join(inputDirectory, name);
     await processFile(inputPath, outputDirectory, profile).catch(error =>
       reportError(`${inputPath}: ${error.message}`),

@@ -97,6 +97,10 @@ test.each([
     'fails to load',
     () => createTestChain({loadDenoiser: async () => throwError()}),
   ],
+  [
+    'keeps returning NaN',
+    () => createChainWithRun(run => input => run(input).fill(NaN)),
+  ],
   ['throws', () => createChainWithRun(() => throwError)],
   ['rejects', () => createChainWithRun(() => async () => throwError())],
 ])('reports a model that %s and passes all audio', async (_, createChain) => {

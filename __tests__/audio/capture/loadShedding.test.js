@@ -1,5 +1,10 @@
-import {generateSilence, generateTone} from '../../../dev/audio/synthesis';
+import {
+  generateFan,
+  generateSilence,
+  generateTone,
+} from '../../../dev/audio/synthesis';
 import {createFakeDenoiser} from '../../../dev/denoiser/fakeDenoiser';
+import {loadNodeDenoiser} from '../../../dev/denoiser/nodeDenoiser';
 import {createTestChain, measureLevelDb} from './chainHarness';
 
 function createChainWithInferenceTime(inferenceMs) {
@@ -66,6 +71,17 @@ test('the high-pass runs with every stage shed', async () => {
   );
 
   expect(measureLevelDb(outputs.at(-1).block)).toBeLessThan(-45);
+});
+
+test('shedding the denoiser moves the floor to the raw noise at once', async () => {
+  const {chain, pushSamples} = await createTestChain({
+    loadDenoiser: loadNodeDenoiser,
+  });
+  chain.setSlowMode(true);
+
+  await pushSamples(generateFan({durationS: 3.01, levelDb: -30}));
+
+  expect(chain.getLevels().floorDb).toBeGreaterThan(-35);
 });
 
 test('a shed spectrum is null', async () => {

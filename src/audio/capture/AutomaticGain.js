@@ -7,8 +7,8 @@ const MAX_GAIN_DB = 15;
 // Boost ends where it would bring the noise under the speech to this level.
 const MAX_BOOSTED_FLOOR_DB = -50;
 const SPEECH_AVERAGE_BLOCKS = 2000 / BLOCK_MS;
-const BOOST_ATTACK_DB = 1.5;
-const BOOST_RELEASE_DB = 0.75;
+const BOOST_ATTACK_DB = 5;
+const BOOST_RELEASE_DB = 2.5;
 
 export const LIMITER_CEILING = dbToGain(-1);
 const LIMITER_RELEASE_FACTOR = dbToGain(0.4);
@@ -26,8 +26,8 @@ function measurePeak(block) {
 }
 
 /**
- * Brings speech to a steady level and limits peaks. The gain exceeds 1 only
- * during speech, so the noise in pauses is never lifted.
+ * Brings speech to a steady level and limits peaks. A boost ends within 60 ms
+ * of the speech, so the noise in pauses is not lifted.
  */
 export class AutomaticGain {
   constructor() {
@@ -38,16 +38,17 @@ export class AutomaticGain {
     this.appliedGain = 1;
   }
 
-  /** Moves gainDb toward what the talker's average level needs; `power` is the block's mean square. */
-  update(power, isSpeech, floorDb) {
-    if (isSpeech) {
-      this.speechBlockCount++;
-      const averageBlocks = Math.min(
-        this.speechBlockCount,
-        SPEECH_AVERAGE_BLOCKS,
-      );
-      this.speechPower += (power - this.speechPower) / averageBlocks;
-    }
+  /** Adds a speech block's mean square to the talker's average. */
+  measureSpeech(power) {
+    this.speechBlockCount = Math.min(
+      this.speechBlockCount + 1,
+      SPEECH_AVERAGE_BLOCKS,
+    );
+    this.speechPower += (power - this.speechPower) / this.speechBlockCount;
+  }
+
+  /** Moves gainDb toward what the talker's average level needs. */
+  updateGain(isSpeech, floorDb) {
     const neededDb = TARGET_SPEECH_DB - 10 * Math.log10(this.speechPower);
     const headroomDb = Math.max(0, MAX_BOOSTED_FLOOR_DB - floorDb);
     const maxGainDb = isSpeech ? Math.min(MAX_GAIN_DB, headroomDb) : 0;

@@ -6,6 +6,8 @@ export const DENOISER_DELAY_SAMPLES = 2 * BLOCK_SIZE;
 /** Holds the minimum gain in the input tensor and the speech probability in the output tensor. */
 export const CONTROL_INDEX = BLOCK_SIZE;
 
+const MAX_NON_FINITE_BLOCKS = 10;
+
 /**
  * A stateless model: one tensor in and one of the same length out, each laid
  * out as a block, one control value and the recurrent state.
@@ -26,10 +28,16 @@ export class DenoiserStream {
     this.block = this.tensor.subarray(0, BLOCK_SIZE);
     this.power = 0;
     this.speechProbability = 0;
+    this.nonFiniteBlockCount = 0;
   }
 
-  /** Returns the output tensor, or a promise of it, for acceptOutput. */
+  /** Returns the output tensor, or a promise of it, for acceptOutput. Throws if resets do not help. */
   startInference(block, minimumGain) {
+    if (this.nonFiniteBlockCount >= MAX_NON_FINITE_BLOCKS) {
+      throw new Error(
+        `model output was non-finite for ${MAX_NON_FINITE_BLOCKS} consecutive blocks`,
+      );
+    }
     this.tensor.set(block);
     this.tensor[CONTROL_INDEX] = minimumGain;
     return this.model.run(this.tensor);
@@ -40,7 +48,10 @@ export class DenoiserStream {
     this.tensor.set(outputTensor);
     this.power = measurePower(this.block);
     this.speechProbability = this.tensor[CONTROL_INDEX];
-    if (!Number.isFinite(this.power + this.speechProbability)) {
+    if (Number.isFinite(this.power + this.speechProbability)) {
+      this.nonFiniteBlockCount = 0;
+    } else {
+      this.nonFiniteBlockCount++;
       this.tensor.fill(0);
       this.power = 0;
       this.speechProbability = 0;

@@ -47,6 +47,10 @@ export class SignalPath {
       this.denoisedPower = this.denoiser.power;
       this.speechProbability = this.denoiser.speechProbability;
     } else {
+      if (this.denoised !== this.highPassed) {
+        // The floor followed the denoised level, and would take seconds to reach the raw noise.
+        gate.raiseFloor(this.inputNoise.getNoiseDb());
+      }
       this.denoised = this.highPassed;
       this.denoisedPower = this.highPass.outputPower;
       this.speechProbability = this.voicing.processBlock(this.highPassed);
@@ -55,11 +59,14 @@ export class SignalPath {
     gate.update(powerToDb(denoisedPower), speechProbability, vadMarginDb);
     this.inputNoise.update(powerToDb(this.highPass.outputPower), gate.isOpen);
 
-    // The voicing check does not mark the pauses between words.
+    // The model marks a first consonant before the gate opens; the voicing check marks no pauses.
     const isSpeech = outputTensor
       ? speechProbability > SPEECH_PROBABILITY_THRESHOLD
-      : gate.isLoud;
-    automaticGain.update(denoisedPower, gate.isOpen && isSpeech, gate.floorDb);
+      : gate.isOpen && gate.isLoud;
+    if (isSpeech && gate.isOpen) {
+      automaticGain.measureSpeech(denoisedPower);
+    }
+    automaticGain.updateGain(isSpeech, gate.floorDb);
     automaticGain.processBlock(denoised, this.leveled);
 
     this.lookAhead = useVoiceActivation

@@ -58,6 +58,10 @@ export class VoiceGate {
     this.trackFloor(levelDb);
   }
 
+  raiseFloor(floorDb) {
+    this.floorDb = Math.max(this.floorDb, floorDb);
+  }
+
   accumulateEvidence(speechProbability) {
     const logOdds = Math.log(speechProbability / (1 - speechProbability));
     const evidence = this.evidence + logOdds - EVIDENCE_BIAS;
