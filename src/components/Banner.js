@@ -7,6 +7,9 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
+/** A longer label beside the message would squeeze it into a narrow column. */
+const MAX_INLINE_LABEL_LENGTH = 9;
+
 /** A notice that stays until its cause ends. `action` is `{label, onPress}`. */
 const Banner = ({
   tone = 'warning',
@@ -17,10 +20,14 @@ const Banner = ({
   onDismiss,
 }) => {
   const {t} = useTranslation();
-  const {colors, isLargeText} = useTheme();
+  const {colors, isLargeText, isWide, showsRowIcons} = useTheme();
   const {foreground, background} = tones[tone];
+  const isActionBelow =
+    isLargeText || (!isWide && action?.label.length > MAX_INLINE_LABEL_LENGTH);
   const actionButton = action && (
-    <Touchable onPress={action.onPress} style={styles.action}>
+    <Touchable
+      onPress={action.onPress}
+      style={[styles.action, isActionBelow && styles.actionBelow]}>
       <AppText variant="secondaryStrong" color={foreground} style={styles.link}>
         {action.label}
       </AppText>
@@ -30,7 +37,7 @@ const Banner = ({
     <View
       role="alert"
       style={[styles.banner, {backgroundColor: colors[background]}]}>
-      <Icon name={icon} color={foreground} />
+      {showsRowIcons && <Icon name={icon} color={foreground} />}
       <View style={styles.text}>
         {title && (
           <AppText variant="secondaryStrong" color={foreground}>
@@ -38,9 +45,9 @@ const Banner = ({
           </AppText>
         )}
         {message && <AppText variant="secondary">{message}</AppText>}
-        {isLargeText && actionButton}
+        {isActionBelow && actionButton}
       </View>
-      {!isLargeText && actionButton}
+      {!isActionBelow && actionButton}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     justifyContent: 'center',
   },
+  actionBelow: {alignSelf: 'flex-start', marginBottom: -spacing.md},
   link: {textDecorationLine: 'underline'},
   dismiss: {marginHorizontal: -spacing.md},
 });

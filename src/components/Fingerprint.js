@@ -3,13 +3,14 @@ import {useTheme} from '../context/ThemeContext';
 import {radii, spacing} from '../theme';
 import AppText from './AppText';
 
-/** Shows a hexadecimal digest in groups of four, eight groups to a line. */
+/** Shows a hexadecimal digest in groups of four, on two equal lines. */
 const Fingerprint = ({value, color = 'text'}) => {
   const {colors} = useTheme();
-  const lines = value
-    .toUpperCase()
-    .match(/.{1,32}/g)
-    .map(line => line.match(/.{1,4}/g).join(' '));
+  const groups = value.toUpperCase().match(/.{1,4}/g);
+  const half = Math.ceil(groups.length / 2);
+  const lines = [groups.slice(0, half), groups.slice(half)].map(line =>
+    line.join(' '),
+  );
   return (
     <View style={[styles.box, {backgroundColor: colors.raised}]}>
       <AppText variant="secondary" color={color} selectable style={styles.text}>

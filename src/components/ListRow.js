@@ -21,12 +21,12 @@ const ListRow = ({
   onPress,
   ...containerProps
 }) => {
-  const {isLargeText} = useTheme();
+  const {isLargeText, showsRowIcons} = useTheme();
   const Container = onPress ? Touchable : View;
   const isRightBelow = isLargeText && !isRightCompact;
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
-      {icon ? <Icon name={icon} color={iconColor} /> : left}
+      {icon ? showsRowIcons && <Icon name={icon} color={iconColor} /> : left}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={color}>
           {title}

@@ -67,7 +67,9 @@ const Screen = ({
           <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
         {footer && !isFooterInline && (
-          <View style={[columnStyle, styles.footer]}>{footer}</View>
+          <View style={[styles.footerFrame, {borderColor: colors.border}]}>
+            <View style={[columnStyle, styles.footer]}>{footer}</View>
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
   column: {width: '100%', alignSelf: 'center'},
   limited: {maxWidth: sizes.content},
   scrollContent: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
+  footerFrame: {borderTopWidth: StyleSheet.hairlineWidth},
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

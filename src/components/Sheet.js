@@ -1,16 +1,25 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {useTheme} from '../context/ThemeContext';
 import {radii, spacing} from '../theme';
 
 const MAX_WIDTH = 560;
+/** Keeps a strip of backdrop to tap above a long sheet. A short window has one at each side. */
+const MAX_HEIGHT_FRACTION = 0.82;
 
 /** Open while it has children. It is not a native modal, so one sheet can follow another on iOS. */
 const Sheet = ({children, onDismiss}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, isShort} = useTheme();
+  const {height} = useWindowDimensions();
   const sheetRef = useRef(null);
   const isOpen = Boolean(children);
   const isOpenRef = useRef(isOpen);
@@ -70,7 +79,9 @@ const Sheet = ({children, onDismiss}) => {
         indicatorStyle={[styles.indicator, {backgroundColor: colors.border}]}
         onBeforeClose={() => isOpenRef.current && onDismiss()}
         onClose={() => setCloseCount(count => count + 1)}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={!isShort && {maxHeight: height * MAX_HEIGHT_FRACTION}}>
           <View
             role="dialog"
             onAccessibilityEscape={onDismiss}

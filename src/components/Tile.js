@@ -17,6 +17,7 @@ const Tile = ({
   ...touchableProps
 }) => {
   const {colors, isLargeText} = useTheme();
+  const isTwoPerRow = isLargeText && !maxScale;
   const tone = tones[selectedTone];
   const foreground = isSelected ? tone.foreground : color;
   const colorStyle = {
@@ -29,7 +30,7 @@ const Tile = ({
         styles.tile,
         !icon && styles.labelOnly,
         isSelected && styles.selected,
-        isLargeText && !maxScale && styles.twoPerRow,
+        isTwoPerRow && styles.twoPerRow,
         colorStyle,
         style,
       ]}
@@ -40,7 +41,8 @@ const Tile = ({
         color={foreground}
         align="center"
         maxScale={maxScale}
-        numberOfLines={2}>
+        numberOfLines={2}
+        style={isTwoPerRow && styles.insetLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
   // The padding gives up the extra border width, so selection moves nothing.
   selected: {borderWidth: 2, paddingHorizontal: 0, paddingVertical: spacing.sm},
   twoPerRow: {flexBasis: '40%'},
+  insetLabel: {marginHorizontal: spacing.sm},
 });
 
 export default Tile;

@@ -29,6 +29,8 @@ export const ThemeProvider = ({children}) => {
       isShort,
       fontScale: Math.min(fontScale, MAX_FONT_SCALE),
       isLargeText: fontScale > LARGE_TEXT_SCALE,
+      // Large text on a narrow screen needs the width that decorative icons take.
+      showsRowIcons: isWide || fontScale <= LARGE_TEXT_SCALE,
     }),
     [isDark, isWide, isShort, fontScale],
   );

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import SessionLimitPrompt from '../components/SessionLimitPrompt';
 import {useApplication} from '../context/ApplicationContext';
 import {useSheet} from '../context/SheetContext';
-import SessionLimitPrompt from '../screens/prompts/SessionLimitPrompt';
 
 /** Returns `connect(serverId, {channelPath})`, which asks first when two servers are connected. */
 export default function useConnect() {

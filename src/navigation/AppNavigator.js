@@ -6,32 +6,11 @@ import {useApplication} from '../context/ApplicationContext';
 import {SheetProvider} from '../context/SheetContext';
 import {useTheme} from '../context/ThemeContext';
 import {ToastProvider} from '../context/ToastContext';
-import AboutScreen from '../screens/about/AboutScreen';
-import LicencesScreen from '../screens/about/LicencesScreen';
-import PrivacyScreen from '../screens/about/PrivacyScreen';
 import IncomingLinkHost from '../screens/links/IncomingLinkHost';
 import SessionPromptHost from '../screens/prompts/SessionPromptHost';
-import ServerFormScreen from '../screens/serverForm/ServerFormScreen';
 import TalkScreen from '../screens/talk/TalkScreen';
-import adminRoutes from './adminRoutes';
-import audioRoutes from './audioRoutes';
-import deviceRoutes from './deviceRoutes';
-import proxiesRoutes from './proxiesRoutes';
-import sharingRoutes from './sharingRoutes';
+import routes from './routes';
 import TabNavigator from './TabNavigator';
-
-const ROUTES = {
-  Tabs: TabNavigator,
-  ServerForm: ServerFormScreen,
-  About: AboutScreen,
-  Licences: LicencesScreen,
-  Privacy: PrivacyScreen,
-  ...adminRoutes,
-  ...audioRoutes,
-  ...deviceRoutes,
-  ...proxiesRoutes,
-  ...sharingRoutes,
-};
 
 // A dismiss gesture would cancel a held talk button when the glove slips.
 const TALK_OPTIONS = {
@@ -63,7 +42,8 @@ const AppNavigator = ({navigationRef}) => {
         <SheetProvider>
           <Stack.Navigator
             screenOptions={{headerShown: false, cardStyle: styles.card}}>
-            {Object.entries(ROUTES).map(([name, component]) => (
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(routes).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}
             <Stack.Screen

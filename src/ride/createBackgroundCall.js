@@ -1,5 +1,6 @@
 import {darkColors, tones} from '../theme';
 import {createTaskQueue} from '../utils/createTaskQueue';
+import {isSelfMuted} from '../utils/talkPresentation';
 import {addListeners, watchStores} from './subscriptions';
 
 const FILL_TONES = ['primary', 'transmitting'];
@@ -15,11 +16,12 @@ export function createBackgroundCall({
   backgroundService,
   appState,
   client,
+  talkKey,
   callSummary,
   permissions,
   translate,
 }) {
-  const {call, engine, recorder, sessions} = client;
+  const {call, recorder, sessions} = client;
   const enqueueTask = createTaskQueue();
   let shownContent = null;
 
@@ -43,12 +45,8 @@ export function createBackgroundCall({
           }
         : null;
     }
-    const {microphone, isMuted, isDeafened} = call.store.getState();
-    const needsMicrophone = microphone === 'granted';
-    const microphoneActions = [
-      createAction('talk', summary.isKeyed ? 'stopTalking' : 'talk'),
-      createAction('mute', isMuted || isDeafened ? 'unmute' : 'mute'),
-    ];
+    const callState = call.store.getState();
+    const needsMicrophone = callState.microphone === 'granted';
     return {
       title: `${summary.title} · ${summary.summary}`,
       text: isRecording
@@ -57,9 +55,13 @@ export function createBackgroundCall({
       color: getAccentColor(summary.tone),
       needsMicrophone,
       actions: [
-        ...(needsMicrophone ? microphoneActions : []),
+        needsMicrophone &&
+          summary.mode !== 'open' &&
+          createAction('talk', summary.isKeyed ? 'stopTalking' : 'talk'),
+        needsMicrophone &&
+          createAction('mute', isSelfMuted(callState) ? 'unmute' : 'mute'),
         createAction('disconnect'),
-      ],
+      ].filter(Boolean),
     };
   }
 
@@ -81,11 +83,8 @@ export function createBackgroundCall({
     enqueueTask(() => showContent(getContent())).catch(() => {});
 
   const actions = {
-    talk: () => engine.pressKey('notification', 'toggle'),
-    mute() {
-      const {isMuted, isDeafened} = call.store.getState();
-      call.setMuted(!isMuted && !isDeafened);
-    },
+    talk: () => talkKey.press('notification', 'toggle'),
+    mute: talkKey.toggleMute,
     disconnect: () => sessions.disconnectAll(),
     stopRecording: () => recorder.stop(),
   };

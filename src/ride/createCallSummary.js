@@ -26,14 +26,15 @@ export function createCallSummary({client, routes, scheduler, translate}) {
 
   function getSummary() {
     const audioSettings = storage.audioSettings.store.getState();
-    const {isKeyed, isLatched} = engine.store.getState();
+    const engineState = engine.store.getState();
+    const {isInterrupted} = routes.store.getState();
     const talkStatus = getTalkStatus({
       sessions: sessions.store.getState(),
       speaking: sessions.speakingStore.getState(),
       call: call.store.getState(),
-      engine: engine.store.getState(),
+      engine: engineState,
     });
-    const {status, session, channelName} = talkStatus;
+    const {session, channelName} = talkStatus;
     if (!call.store.getState().isActive || !session) {
       return null;
     }
@@ -45,11 +46,16 @@ export function createCallSummary({client, routes, scheduler, translate}) {
     ];
     return {
       ...getTalkPresentation(
-        {talkStatus, audioSettings, isKeyed, isLatched, secondsToRetry},
+        {
+          talkStatus,
+          audioSettings,
+          engine: engineState,
+          isInterrupted,
+          secondsToRetry,
+        },
         translate,
       ),
-      status,
-      isKeyed,
+      isKeyed: engineState.isKeyed,
       isCountingDown: secondsToRetry !== null,
       title: channelName || (server ? getServerName(server) : ''),
       detail: getRouteNotice() ?? details.filter(Boolean).join(' · '),

@@ -16,21 +16,19 @@ export function createFloatingControls({
   floatingWindow,
   appState,
   client,
+  talkKey,
   callSummary,
   permissions,
   translate,
 }) {
-  const {engine, storage} = client;
+  const {storage} = client;
   const store = createStore(() => ({hasFailed: false}));
   const enqueueTask = createTaskQueue();
   let shownContent = null;
 
-  function getButtonLabel({status, isKeyed, buttonLabel}) {
-    const canToggle = isKeyed || status === 'ready' || status === 'receiving';
-    return floatingWindow.kind === 'pictureInPicture' && canToggle
-      ? translate(
-          `device.floating.${isKeyed ? 'playPauseStops' : 'playPauseTalks'}`,
-        )
+  function getButtonLabel({keyAction, buttonLabel}) {
+    return floatingWindow.kind === 'pictureInPicture' && keyAction
+      ? translate(`device.floating.playPause.${keyAction}`)
       : buttonLabel;
   }
 
@@ -64,7 +62,7 @@ export function createFloatingControls({
     } else if (content) {
       await floatingWindow.show(content);
     } else if (shownContent) {
-      engine.releaseKey(KEY_SOURCE);
+      talkKey.release(KEY_SOURCE);
       await floatingWindow.hide();
     }
     shownContent = content;
@@ -91,14 +89,10 @@ export function createFloatingControls({
   function watch() {
     return [
       addListeners(floatingWindow, {
-        talkDown: () =>
-          engine.pressKey(
-            KEY_SOURCE,
-            storage.audioSettings.store.getState().pttStyle,
-          ),
-        talkUp: () => engine.releaseKey(KEY_SOURCE),
-        talkToggle: () => engine.pressKey(KEY_SOURCE, 'toggle'),
-        closed: () => engine.releaseKey(KEY_SOURCE),
+        talkDown: () => talkKey.press(KEY_SOURCE),
+        talkUp: () => talkKey.release(KEY_SOURCE),
+        talkToggle: () => talkKey.press(KEY_SOURCE, 'toggle'),
+        closed: () => talkKey.release(KEY_SOURCE),
       }),
       watchStores(
         [callSummary.store, storage.appSettings.store, permissions.store],

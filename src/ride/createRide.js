@@ -4,6 +4,7 @@ import {createCallSummary} from './createCallSummary';
 import {createFloatingControls} from './createFloatingControls';
 import {createPermissions} from './createPermissions';
 import {createRoutes} from './createRoutes';
+import {createTalkKey} from './createTalkKey';
 import {createRemoteLearning} from './remotes/createRemoteLearning';
 import {createRemotes} from './remotes/createRemotes';
 
@@ -27,16 +28,19 @@ export function createRide({client, services, translate}) {
   const permissions = createPermissions(dependencies);
   const routes = createRoutes(dependencies);
   const learning = createRemoteLearning(dependencies);
-  const remotes = createRemotes({...dependencies, learning});
+  const talkKey = createTalkKey(dependencies);
+  const remotes = createRemotes({...dependencies, talkKey, learning});
   const audioFocus = createAudioFocus({...dependencies, routes, learning});
   const callSummary = createCallSummary({...dependencies, routes});
   const backgroundCall = createBackgroundCall({
     ...dependencies,
+    talkKey,
     callSummary,
     permissions,
   });
   const floating = createFloatingControls({
     ...dependencies,
+    talkKey,
     callSummary,
     permissions,
   });
@@ -61,5 +65,14 @@ export function createRide({client, services, translate}) {
     await Promise.all(cleanups.splice(0).map(cleanup => cleanup()));
   }
 
-  return {start, close, permissions, routes, learning, remotes, floating};
+  return {
+    start,
+    close,
+    talkKey,
+    permissions,
+    routes,
+    learning,
+    remotes,
+    floating,
+  };
 }

@@ -4,7 +4,7 @@ import {addListeners} from './subscriptions';
 
 export const ROUTE_RETRY_DELAY_MS = 5000;
 /** The streams reopen after a route change, and a cue played sooner would be cut. */
-export const ROUTE_CUE_DELAY_MS = 700;
+const ROUTE_CUE_DELAY_MS = 700;
 
 /** Keeps audio on the best route while the audio session is active, and announces headset loss and return. */
 export function createRoutes({

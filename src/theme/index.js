@@ -91,7 +91,7 @@ export const textVariants = {
   caption: {fontFamily: fonts.medium, size: 13, lineHeight: 17},
 };
 
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radii = {button: 16, card: 20, panel: 32, round: 999};
 

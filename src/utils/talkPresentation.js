@@ -15,23 +15,43 @@ const APPEARANCES = {
   notChosen: {tone: 'neutral', icon: 'microphone-off'},
   noSpeak: {tone: 'neutral', icon: 'lock'},
   serverMuted: {tone: 'danger', icon: 'microphone-off'},
+  paused: {tone: 'neutral', icon: 'pause'},
   receiving: {tone: 'success', icon: 'volume-high'},
   ready: {tone: 'primary', icon: 'microphone'},
 };
 
-function getHintKey(status, {mode, pttStyle}, {isKeyed, isLatched}) {
-  const isToggle = pttStyle === 'toggle';
-  if (!['transmitting', 'ready', 'receiving'].includes(status)) {
-    return status;
+const AUDIBLE_STATUSES = ['transmitting', 'ready', 'receiving'];
+
+/** Takes the call's state. A deafened rider is muted too. */
+export const isSelfMuted = ({isMuted, isDeafened}) => isMuted || isDeafened;
+
+/** Returns what pressing the talk key does: 'talk', 'stop', 'mute', 'unmute' or null. */
+function getKeyAction(status, {mode}, isKeyed) {
+  if (mode === 'open' && (status === 'muted' || status === 'deafened')) {
+    return 'unmute';
   }
-  if (mode === 'open') {
-    return 'open';
+  if (isKeyed) {
+    return 'stop';
+  }
+  if (!AUDIBLE_STATUSES.includes(status)) {
+    return null;
+  }
+  return mode === 'open' ? 'mute' : 'talk';
+}
+
+function getHintKey(status, {mode, pttStyle}, {keyAction, isLatched}) {
+  const isToggle = pttStyle === 'toggle';
+  if (keyAction === 'mute' || keyAction === 'unmute') {
+    return keyAction;
+  }
+  if (!AUDIBLE_STATUSES.includes(status)) {
+    return status;
   }
   if (isLatched) {
     return 'tapToStop';
   }
   if (status === 'transmitting') {
-    return mode === 'vad' && !isKeyed ? 'voiceOpen' : 'release';
+    return mode === 'vad' && keyAction !== 'stop' ? 'voiceOpen' : 'release';
   }
   if (mode === 'vad') {
     return isToggle ? 'voiceToggle' : 'voice';
@@ -54,15 +74,25 @@ export function formatLink({transport, pingMs}, t) {
     : t('talk.link', {transport: name, pingMs: Math.round(pingMs)});
 }
 
-/** The colour, icon and words of a talk status, shared by every place that shows it. */
+/**
+ * The status, colour, icon and words shared by every place that shows the call.
+ * `engine` is the engine's state. A rider whose microphone has stopped is 'paused', not ready.
+ */
 export function getTalkPresentation(
-  {talkStatus, audioSettings, isKeyed, isLatched, secondsToRetry = null},
+  {talkStatus, audioSettings, engine, isInterrupted, secondsToRetry},
   t,
 ) {
-  const {status, speakerNames} = talkStatus;
+  const {isKeyed, isLatched, isCapturing, deviceError} = engine;
+  const isStopped = isInterrupted || (deviceError && !isCapturing);
+  const status =
+    isStopped && AUDIBLE_STATUSES.includes(talkStatus.status)
+      ? 'paused'
+      : talkStatus.status;
+  const speakerNames = isInterrupted ? [] : talkStatus.speakerNames;
   const headline = t(`talk.headline.${status}`);
+  const keyAction = getKeyAction(status, audioSettings, isKeyed);
   const hint = t(
-    `talk.hint.${getHintKey(status, audioSettings, {isKeyed, isLatched})}`,
+    `talk.hint.${getHintKey(status, audioSettings, {keyAction, isLatched})}`,
   );
 
   let summary = headline;
@@ -75,9 +105,19 @@ export function getTalkPresentation(
     });
   }
 
-  const isAvailable = status === 'ready' || status === 'receiving';
+  const isIdle = keyAction === 'talk' && status !== 'transmitting';
   const keyHint = audioSettings.pttStyle === 'toggle' ? 'toggle' : 'hold';
-  const buttonLabel = isAvailable ? t(`talk.hint.${keyHint}`) : headline;
+  const buttonLabel = isIdle ? t(`talk.hint.${keyHint}`) : headline;
 
-  return {...APPEARANCES[status], headline, summary, hint, buttonLabel};
+  return {
+    ...APPEARANCES[status],
+    status,
+    speakerNames,
+    mode: audioSettings.mode,
+    headline,
+    summary,
+    hint,
+    buttonLabel,
+    keyAction,
+  };
 }

@@ -18,7 +18,7 @@ async function openAudioTab({microphone = 'granted'} = {}) {
 
 test.each([
   ['Voice', {mode: 'vad'}],
-  ['Toggle', {pttStyle: 'toggle'}],
+  ['Tap on, tap off', {pttStyle: 'toggle'}],
   ['Helmet', {profile: 'helmet'}],
   ['Voice margin: more', {vadMarginDb: 10}],
   ['Walkie-talkie sounds', {cuesOn: false}],

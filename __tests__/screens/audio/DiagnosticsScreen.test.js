@@ -59,6 +59,16 @@ test('a denoiser that fails to load is reported', async () => {
   expect(screen.getByText("The denoiser isn't working")).toBeOnTheScreen();
 });
 
+test('in Voice mode, the banner for a missing denoiser warns of missed words', async () => {
+  const {client} = await openDiagnostics(() =>
+    Promise.reject(new Error('corrupt model')),
+  );
+
+  await act(() => client.storage.audioSettings.update({mode: 'vad'}));
+
+  expect(screen.getByText(/Voice mode may miss words/)).toBeOnTheScreen();
+});
+
 test('the log names the stage that stopped a rumble', async () => {
   const {captureBlock, advance} = await openDiagnostics();
 

@@ -64,9 +64,17 @@ test('in the toggle style a tap keeps transmitting', async () => {
 test('with an open microphone a tap mutes', async () => {
   const app = await openTalkScreen({audioSettings: {mode: 'open'}});
 
-  await firePanelEvents(app, 'press');
+  await firePanelEvents(app, 'pressIn', 'pressOut');
 
   expect(screen.getByText('Muted')).toBeOnTheScreen();
+});
+
+test('during a phone call the button says Paused', async () => {
+  const app = await openTalkScreen();
+
+  await act(async () => app.services.audioSession.startPhoneCall());
+
+  expect(screen.getByTestId('talk-panel')).toHaveTextContent(/Paused/);
 });
 
 test('a link that drops under a held button releases the key', async () => {

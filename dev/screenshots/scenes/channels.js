@@ -47,6 +47,10 @@ export default {
     await joinSundayRide(preview);
     await preview.press('More for Sunday ride');
   },
+  async welcome(preview) {
+    await preview.connect();
+    await preview.press('Read the whole welcome message');
+  },
   async password(preview) {
     await preview.connect();
     await preview.press('Marshals');

@@ -47,6 +47,18 @@ export default {
     await preview.press('Servers');
     await preview.press('More for Alpine Riders');
   },
+  async swipe(preview) {
+    await addServer(preview, CLUB);
+    const {mouse} = preview.page;
+    await preview.findElement('Connect').hover();
+    await mouse.down();
+    await mouse.move(40, 120, {steps: 10});
+    await mouse.up();
+  },
+  'unreadable-data': preview =>
+    preview.evaluate(({client}) =>
+      client.storage.problems.store.setState({unreadableKeys: ['servers']}),
+    ),
   async delete(preview) {
     await addServer(preview, CLUB);
     await preview.press('More for Club Room');

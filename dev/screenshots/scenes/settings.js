@@ -3,6 +3,10 @@ export default {
   about: preview => preview.navigate('About'),
   privacy: preview => preview.navigate('Privacy'),
   licences: preview => preview.navigate('Licences'),
+  async 'licence-text'(preview) {
+    await preview.navigate('Licences');
+    await preview.press('@babel/runtime');
+  },
   async recovery(preview) {
     await preview.connect();
     // A label that is not text makes the next render throw.

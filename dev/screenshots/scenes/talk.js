@@ -23,6 +23,22 @@ export default {
     await openTalkScreen(preview);
     await preview.press('Mute');
   },
+  async 'open-mic-muted'(preview) {
+    await openTalkScreen(preview);
+    await preview.evaluate(({client}) =>
+      client.storage.audioSettings.update({mode: 'open'}),
+    );
+    await preview.press('Open mic. Tap to mute');
+    await preview.waitForText('Tap to unmute');
+  },
+  async 'phone-call'(preview) {
+    await openTalkScreen(preview);
+    await preview.waitForText('Ready');
+    await preview.evaluate(({services}) =>
+      services.audioSession.startPhoneCall(),
+    );
+    await preview.waitForText('Paused by a call');
+  },
   async reconnecting(preview) {
     await openTalkScreen(preview);
     await preview.evaluate(({controls, services}) => {

@@ -5,7 +5,7 @@ import {isSameSignal} from './signals';
 
 export const LEARNING_TIMEOUT_MS = 15000;
 /** Some remotes send down and up together however long the button is held; a release this early does not count. */
-export const MIN_HOLD_MS = 80;
+const MIN_HOLD_MS = 80;
 /** BLE devices report their current values on subscription, which is no press. */
 export const BLE_SETTLE_MS = 500;
 const BATTERY_LEVEL_CHARACTERISTIC = /^(0000)?2a19/i;

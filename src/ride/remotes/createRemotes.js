@@ -13,6 +13,7 @@ export function createRemotes({
   remoteInput,
   scheduler,
   engine,
+  talkKey,
   call,
   remoteBindings,
   learning,
@@ -33,14 +34,14 @@ export function createRemotes({
     if (binding.action === 'replay') {
       engine.replayLastTransmission();
     } else {
-      engine.pressKey(getKeySource(binding), binding.style);
+      talkKey.press(getKeySource(binding), binding.style);
     }
   }
 
   function releaseBindings(isAffected) {
     for (const binding of [...heldBindings].filter(isAffected)) {
       heldBindings.delete(binding);
-      engine.releaseKey(getKeySource(binding));
+      talkKey.release(getKeySource(binding));
     }
   }
 

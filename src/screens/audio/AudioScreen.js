@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import DegradedStagesBanner from '../../components/DegradedStagesBanner';
+import RoutePill from '../../components/RoutePill';
 import Screen from '../../components/Screen';
-import RemotesSection from '../device/RemotesSection';
-import RoutePicker from '../device/RoutePicker';
-import RoutePill from '../device/RoutePill';
+import useAudioHold from '../../hooks/useAudioHold';
 import AudioSwitches from './AudioSwitches';
 import AudioTools from './AudioTools';
-import DegradedStagesBanner from './DegradedStagesBanner';
 import ProfileSection from './ProfileSection';
+import RemotesSection from './RemotesSection';
+import RoutePicker from './RoutePicker';
 import SoundCheck from './SoundCheck';
 import TransmitSection from './TransmitSection';
-import useAudioHold from './useAudioHold';
 
 const AudioScreen = () => {
   const {t} = useTranslation();

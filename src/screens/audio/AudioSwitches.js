@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
-import useAudioSetting from './useAudioSetting';
+import useAudioSetting from '../../hooks/useAudioSetting';
 
 const SettingSwitch = ({name, icon}) => {
   const {t} = useTranslation();

@@ -2,19 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
+import AudioDeviceBanner from '../../components/AudioDeviceBanner';
 import Card from '../../components/Card';
 import LevelMeter from '../../components/LevelMeter';
+import PermissionBanner from '../../components/PermissionBanner';
 import Pill from '../../components/Pill';
 import SliderRow from '../../components/SliderRow';
 import {useApplication} from '../../context/ApplicationContext';
+import useAudioSetting from '../../hooks/useAudioSetting';
 import useDisplayInterval from '../../hooks/useDisplayInterval';
-import useStore from '../../hooks/useStore';
+import usePermission from '../../hooks/usePermission';
 import {spacing} from '../../theme';
-import PermissionBanner from '../device/PermissionBanner';
-import usePermission from '../device/usePermission';
 import CardHeader from './CardHeader';
-import useAudioSetting from './useAudioSetting';
 
 const MIN_MARGIN_DB = 3;
 const MAX_MARGIN_DB = 24;
@@ -38,13 +37,7 @@ const VoicePill = () => {
 
 const LiveLevel = () => {
   const {t} = useTranslation();
-  const {client, ride} = useApplication();
   const {isAllowed} = usePermission('microphone');
-  const isInterrupted = useStore(
-    ride.routes.store,
-    state => state.isInterrupted,
-  );
-  const deviceError = useStore(client.engine.store, state => state.deviceError);
 
   if (!isAllowed) {
     return (
@@ -55,25 +48,13 @@ const LiveLevel = () => {
       />
     );
   }
-  if (isInterrupted) {
-    return <Banner icon="phone-in-talk" message={t('talk.interrupted')} />;
-  }
-  if (deviceError) {
-    return (
-      <Banner
-        tone="danger"
-        title={t('talk.deviceError.title')}
-        message={t('talk.deviceError.message')}
-      />
-    );
-  }
   return (
-    <>
+    <AudioDeviceBanner>
       <CardHeader title={t('audio.microphone.title')}>
         <VoicePill />
       </CardHeader>
       <LevelMeter hasLabels />
-    </>
+    </AudioDeviceBanner>
   );
 };
 

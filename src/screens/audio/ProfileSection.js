@@ -8,9 +8,9 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
 import {useTheme} from '../../context/ThemeContext';
+import useAudioSetting from '../../hooks/useAudioSetting';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
-import useAudioSetting from './useAudioSetting';
 
 const PROFILE_ICONS = {
   light: 'sofa-single',

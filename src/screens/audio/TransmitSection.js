@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import ChoiceTiles from '../../components/ChoiceTiles';
 import Section from '../../components/Section';
+import useAudioSetting from '../../hooks/useAudioSetting';
 import {MODE_ICONS} from '../../utils/talkPresentation';
 import MicrophoneCard from './MicrophoneCard';
-import useAudioSetting from './useAudioSetting';
 
 const KEY_STYLES = ['hold', 'toggle'];
 

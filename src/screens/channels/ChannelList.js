@@ -3,7 +3,7 @@ import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSession} from '../../hooks/useSessions';
 import {spacing} from '../../theme';
-import {buildChannelRows} from './buildChannelRows';
+import {buildChannelRows} from '../../utils/buildChannelRows';
 import ChannelRow from './ChannelRow';
 import UserRow from './UserRow';
 

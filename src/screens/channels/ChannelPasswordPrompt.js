@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import SecretForm from '../../components/SecretForm';
 import SheetHeader from '../../components/SheetHeader';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
+import {appendToken} from '../../utils/accessTokens';
 import CodedError from '../../utils/CodedError';
-import SecretForm from '../prompts/SecretForm';
 
 const ChannelPasswordPrompt = ({serverId, channel}) => {
   const {t} = useTranslation();
@@ -13,9 +14,7 @@ const ChannelPasswordPrompt = ({serverId, channel}) => {
   /** Keeps the password only if it opens the channel. */
   async function joinWithPassword(password) {
     const tokens = await storage.servers.getTokens(serverId);
-    await sessions.setTokens(serverId, [
-      ...new Set([...tokens, password.trim()]),
-    ]);
+    await sessions.setTokens(serverId, appendToken(tokens, password.trim()));
     try {
       await sessions.joinChannel(serverId, channel.id);
     } catch (error) {

@@ -6,11 +6,11 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
+import useSessionSheet from '../../hooks/useSessionSheet';
 import {sizes, spacing} from '../../theme';
 import ChannelSheet from './ChannelSheet';
 import TreeRow from './TreeRow';
 import useJoinChannel from './useJoinChannel';
-import useSessionSheet from './useSessionSheet';
 
 const ChannelPills = ({channel, isOwn, userCount}) => {
   const {t} = useTranslation();

@@ -11,8 +11,8 @@ import SheetHeader from '../../components/SheetHeader';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useSession} from '../../hooks/useSessions';
+import {getChannelUsers} from '../../utils/buildChannelRows';
 import ChannelAdminActions from '../admin/ChannelAdminActions';
-import {getChannelUsers} from './buildChannelRows';
 import useJoinChannel from './useJoinChannel';
 
 const ChannelSheet = ({serverId, channelId}) => {

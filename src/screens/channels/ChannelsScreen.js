@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
+import CallBanners from '../../components/CallBanners';
 import ChoiceTiles from '../../components/ChoiceTiles';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -12,11 +13,10 @@ import {useServer} from '../../hooks/useServers';
 import {useLiveServers, useSession, useSessions} from '../../hooks/useSessions';
 import {spacing} from '../../theme';
 import getServerName from '../../utils/getServerName';
-import RideSetupBanner from '../device/RideSetupBanner';
-import ServerSheet from '../servers/ServerSheet';
-import CallBanners from '../talk/CallBanners';
+import ServerSheet from '../sheets/ServerSheet';
 import ChannelList from './ChannelList';
 import ConnectionProblem from './ConnectionProblem';
+import RideSetupBanner from './RideSetupBanner';
 import WelcomeCard from './WelcomeCard';
 
 const ServerSwitcher = ({serverId}) => {

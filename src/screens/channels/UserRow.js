@@ -7,12 +7,12 @@ import Icon from '../../components/Icon';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
 import {useIsSpeaking} from '../../hooks/useSessions';
+import useSessionSheet from '../../hooks/useSessionSheet';
 import useUserPref from '../../hooks/useUserPref';
 import {sizes, spacing, tones} from '../../theme';
-import getUserCondition from './getUserCondition';
+import getUserCondition from '../../utils/getUserCondition';
+import UserSheet from '../sheets/UserSheet';
 import TreeRow from './TreeRow';
-import UserSheet from './UserSheet';
-import useSessionSheet from './useSessionSheet';
 
 const PrefPill = ({muted, volumePct}) => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import SecretForm from '../../components/SecretForm';
 import SheetHeader from '../../components/SheetHeader';
 import {useApplication} from '../../context/ApplicationContext';
 import {useServerSnapshot} from '../../hooks/useServers';
 import getServerName from '../../utils/getServerName';
-import SecretForm from './SecretForm';
 
 const PasswordPrompt = ({serverId, error}) => {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import SheetHeader from '../../components/SheetHeader';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import useAction from '../../hooks/useAction';
-import {formatServerNames} from './proxyText';
+import {formatServerNames} from '../../utils/proxyText';
 
 /** `servers` are those that use `proxy`. */
 const DeleteProxySheet = ({proxy, servers}) => {

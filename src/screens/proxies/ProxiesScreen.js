@@ -6,10 +6,10 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import Tile from '../../components/Tile';
 import TileRow from '../../components/TileRow';
+import useProxies from '../../hooks/useProxies';
 import {spacing} from '../../theme';
+import {PROXY_ICON} from '../../utils/proxyText';
 import ProxyCard from './ProxyCard';
-import {PROXY_ICON} from './proxyText';
-import useProxies from './useProxies';
 
 const ProxiesScreen = ({navigation}) => {
   const {t} = useTranslation();

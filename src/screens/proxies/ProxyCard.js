@@ -1,21 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import ActionList from '../../components/ActionList';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
+import SheetHeader from '../../components/SheetHeader';
 import SwipeRow from '../../components/SwipeRow';
-import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import useAction from '../../hooks/useAction';
 import {useServers} from '../../hooks/useServers';
 import {usesProxy} from '../../storage/createProxies';
 import {sizes, spacing} from '../../theme';
+import {PROXY_ICON, formatProxySummary} from '../../utils/proxyText';
 import DeleteProxySheet from './DeleteProxySheet';
-import ProxyActionsSheet from './ProxyActionsSheet';
-import {PROXY_ICON, formatProxySummary} from './proxyText';
 import useConfirmDirect from './useConfirmDirect';
 
 const ProxyCard = ({proxy}) => {
@@ -32,11 +32,13 @@ const ProxyCard = ({proxy}) => {
   const editAction = {
     icon: 'pencil',
     label: t('common.edit'),
+    opensScreen: true,
     onPress: () => navigation.navigate('ProxyForm', {proxyId}),
   };
   const shareAction = {
     icon: 'qrcode',
     label: t('common.share'),
+    opensScreen: true,
     onPress: () => navigation.navigate('Share', {proxyId}),
   };
   const globalAction = {
@@ -57,56 +59,53 @@ const ProxyCard = ({proxy}) => {
   };
   const showActions = () =>
     showSheet(
-      <ProxyActionsSheet
-        title={label}
-        summary={summary}
-        actions={[editAction, shareAction, globalAction, deleteAction]}
-      />,
+      <>
+        <SheetHeader title={label} message={summary} />
+        <ActionList
+          actions={[editAction, shareAction, globalAction, deleteAction]}
+        />
+      </>,
     );
 
   return (
-    <SwipeRow actions={[editAction, deleteAction]}>
-      <Touchable onPress={editAction.onPress}>
-        <Card outline={isGlobal ? 'accent' : undefined}>
-          <View style={styles.names}>
-            <AppText variant="cardTitle" numberOfLines={2}>
-              {label}
-            </AppText>
-            <AppText
-              variant="secondary"
-              color="secondaryText"
-              numberOfLines={3}>
-              {summary}
-            </AppText>
-          </View>
-          <View style={styles.pills}>
-            {isGlobal ? (
-              <Pill
-                icon="earth"
-                tone="accent"
-                label={t('proxies.allServers')}
-              />
-            ) : (
-              <Pill
-                icon="server"
-                label={t('proxies.serverCount', {count: servers.length})}
-              />
-            )}
+    <SwipeRow
+      actions={[editAction, deleteAction]}
+      moreButton={
+        <IconButton
+          icon="dots-horizontal"
+          label={t('common.more', {name: label})}
+          onPress={showActions}
+          style={styles.more}
+        />
+      }
+      onPress={editAction.onPress}
+      onLongPress={showActions}>
+      <Card outline={isGlobal ? 'accent' : undefined}>
+        <View style={styles.names}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {label}
+          </AppText>
+          <AppText variant="secondary" color="secondaryText" numberOfLines={3}>
+            {summary}
+          </AppText>
+        </View>
+        <View style={styles.pills}>
+          {isGlobal ? (
+            <Pill icon="earth" tone="accent" label={t('proxies.allServers')} />
+          ) : (
             <Pill
-              icon={voiceViaProxy ? PROXY_ICON : 'lightning-bolt'}
-              label={t(
-                voiceViaProxy ? 'proxies.voiceProxied' : 'proxies.voiceDirect',
-              )}
+              icon="server"
+              label={t('proxies.serverCount', {count: servers.length})}
             />
-          </View>
-        </Card>
-      </Touchable>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('common.more', {name: label})}
-        onPress={showActions}
-        style={styles.more}
-      />
+          )}
+          <Pill
+            icon={voiceViaProxy ? PROXY_ICON : 'lightning-bolt'}
+            label={t(
+              voiceViaProxy ? 'proxies.voiceProxied' : 'proxies.voiceDirect',
+            )}
+          />
+        </View>
+      </Card>
     </SwipeRow>
   );
 };

@@ -3,18 +3,19 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import RadioRow from '../../components/RadioRow';
 import Section from '../../components/Section';
+import useProxies from '../../hooks/useProxies';
+import {formatProxySummary, PROXY_ICON} from '../../utils/proxyText';
 import {GLOBAL_PROXY_ID} from '../../utils/schemas';
-import {formatProxySummary} from './proxyText';
-import useProxies from './useProxies';
 
 function getOptions(proxies, t) {
   const globalProxy = proxies.find(proxy => proxy.isGlobal);
   return [
     {
       proxyId: GLOBAL_PROXY_ID,
+      icon: 'earth',
       title: t('proxies.choice.global'),
       subtitle: globalProxy
         ? t('proxies.choice.globalHint', {name: globalProxy.label})
@@ -22,11 +23,13 @@ function getOptions(proxies, t) {
     },
     {
       proxyId: null,
+      icon: 'lightning-bolt',
       title: t('proxies.choice.none'),
       subtitle: t('proxies.choice.noneHint'),
     },
     ...proxies.map(proxy => ({
       proxyId: proxy.id,
+      icon: PROXY_ICON,
       title: proxy.label,
       subtitle: formatProxySummary(proxy, t),
     })),
@@ -63,21 +66,12 @@ const ProxyChoice = ({value, onChange}) => {
         />
       )}
       <Card isList role="radiogroup" aria-label={t('proxies.choice.title')}>
-        {options.map(({proxyId, ...rowText}) => (
-          <ListRow
+        {options.map(({proxyId, ...rowProps}) => (
+          <RadioRow
             key={String(proxyId)}
-            role="radio"
-            aria-checked={proxyId === value}
-            left={
-              proxyId === value ? (
-                <Icon name="radiobox-marked" color="accent" />
-              ) : (
-                <Icon name="radiobox-blank" color="secondaryText" />
-              )
-            }
-            right={null}
+            isSelected={proxyId === value}
             onPress={() => onChange(proxyId)}
-            {...rowText}
+            {...rowProps}
           />
         ))}
         <ListRow

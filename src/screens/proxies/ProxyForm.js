@@ -11,10 +11,11 @@ import SwitchRow from '../../components/SwitchRow';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import useDiscardPrompt from '../../hooks/useDiscardPrompt';
+import useProxies from '../../hooks/useProxies';
+import getChainedFieldProps from '../../utils/getChainedFieldProps';
 import {PROXY_TYPES, proxyFormSchema} from '../../utils/schemas';
 import expandProxyHost from './expandProxyHost';
 import useConfirmDirect from './useConfirmDirect';
-import useProxies from './useProxies';
 
 const DEFAULT_PORTS = {socks5: '1080', http: '8080'};
 const TYPE_ICONS = {socks5: 'lan-connect', http: 'web'};
@@ -40,10 +41,11 @@ const ProxyForm = ({title, proxy, savedPassword}) => {
   const otherGlobalProxy = useProxies().find(
     item => item.isGlobal && item.id !== proxy?.id,
   );
-  const {control, formState, getValues, handleSubmit, setValue} = useForm({
-    resolver: zodResolver(proxyFormSchema),
-    defaultValues: getDefaultValues(proxy, savedPassword),
-  });
+  const {control, formState, getValues, handleSubmit, setFocus, setValue} =
+    useForm({
+      resolver: zodResolver(proxyFormSchema),
+      defaultValues: getDefaultValues(proxy, savedPassword),
+    });
   const [type, voiceViaProxy, isGlobal] = useWatch({
     control,
     name: ['type', 'voiceViaProxy', 'isGlobal'],
@@ -84,6 +86,13 @@ const ProxyForm = ({title, proxy, savedPassword}) => {
     return handleSubmit(saveProxy)();
   };
 
+  const getFieldProps = (name, nextName) => ({
+    control,
+    name,
+    label: t(`proxies.form.${name}`),
+    ...getChainedFieldProps(setFocus, nextName),
+  });
+
   return (
     <Screen
       title={title}
@@ -105,23 +114,14 @@ const ProxyForm = ({title, proxy, savedPassword}) => {
         onChange={changeType}
       />
       <FormField
-        control={control}
-        name="host"
-        label={t('proxies.form.host')}
+        {...getFieldProps('host', 'port')}
         placeholder={t('proxies.form.hostPlaceholder')}
         inputMode="url"
         onBlur={expandHost}
       />
+      <FormField {...getFieldProps('port', 'label')} inputMode="numeric" />
       <FormField
-        control={control}
-        name="port"
-        label={t('proxies.form.port')}
-        inputMode="numeric"
-      />
-      <FormField
-        control={control}
-        name="label"
-        label={t('proxies.form.label')}
+        {...getFieldProps('label')}
         placeholder={t('proxies.form.optional')}
         autoCapitalize="sentences"
       />
@@ -152,15 +152,9 @@ const ProxyForm = ({title, proxy, savedPassword}) => {
         </Card>
       </Section>
       <Section title={t('proxies.form.login')}>
+        <FormField {...getFieldProps('username', 'password')} />
         <FormField
-          control={control}
-          name="username"
-          label={t('proxies.form.username')}
-        />
-        <FormField
-          control={control}
-          name="password"
-          label={t('proxies.form.password')}
+          {...getFieldProps('password')}
           hint={
             savedPassword === null
               ? t('proxies.form.passwordUnreadable')

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import useConfirm from '../../hooks/useConfirm';
 import {useServers} from '../../hooks/useServers';
+import {formatServerNames} from '../../utils/proxyText';
 import {GLOBAL_PROXY_ID} from '../../utils/schemas';
-import {formatServerNames} from './proxyText';
 
 /** Returns `confirmDirect()`, which asks before the global proxy stops covering its servers. */
 export default function useConfirmDirect() {

@@ -10,6 +10,7 @@ import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import useDiscardPrompt from '../../hooks/useDiscardPrompt';
 import {DEFAULT_PORT} from '../../utils/address';
+import getChainedFieldProps from '../../utils/getChainedFieldProps';
 import {GLOBAL_PROXY_ID, serverFormSchema} from '../../utils/schemas';
 import ProxyChoice from '../proxies/ProxyChoice';
 import parseHostField from './parseHostField';
@@ -92,9 +93,7 @@ const ServerForm = ({title, server, savedPassword, prefill}) => {
     control,
     name,
     label: t(`servers.form.${name}`),
-    returnKeyType: nextName ? 'next' : 'done',
-    submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
-    onSubmitEditing: nextName ? () => setFocus(nextName) : undefined,
+    ...getChainedFieldProps(setFocus, nextName),
   });
   const isPinAffected =
     server?.certFingerprint && (dirtyFields.host || dirtyFields.port);

@@ -5,19 +5,18 @@ import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
 import SwipeRow from '../../components/SwipeRow';
-import Touchable from '../../components/Touchable';
 import {useSheet} from '../../context/SheetContext';
 import {useTheme} from '../../context/ThemeContext';
 import useConnect from '../../hooks/useConnect';
 import useSecondsToRetry from '../../hooks/useSecondsToRetry';
+import useServerActions from '../../hooks/useServerActions';
 import {useSession} from '../../hooks/useSessions';
 import {sizes, spacing} from '../../theme';
 import {formatAddress} from '../../utils/address';
 import describeError from '../../utils/describeError';
 import getServerName from '../../utils/getServerName';
+import ServerSheet from '../sheets/ServerSheet';
 import ServerFacts from './ServerFacts';
-import ServerSheet from './ServerSheet';
-import useServerActions from './useServerActions';
 
 const STATE_BADGES = {
   idle: {tone: 'accent'},
@@ -59,52 +58,54 @@ const ServerCard = ({server}) => {
           color: 'danger',
           onPress: deleteServer,
         },
-      ]}>
-      <Touchable onPress={() => connect(server.id)} onLongPress={showActions}>
-        <Card outline={state === 'idle' ? undefined : badge.tone}>
-          <View style={[styles.heading, isLargeText && styles.stacked]}>
-            <View style={styles.names}>
-              <AppText variant="cardTitle" numberOfLines={2}>
-                {name}
-              </AppText>
-              <AppText
-                variant="secondary"
-                color="secondaryText"
-                maxScale={1.5}
-                numberOfLines={1}>
-                {name === formatAddress(server)
-                  ? t('servers.asUser', {username: server.username})
-                  : formatAddress(server)}
-              </AppText>
-            </View>
-            <Pill
-              {...badge}
-              label={
-                seconds === null
-                  ? t(`servers.state.${badgeKey}`)
-                  : t('talk.retryIn', {seconds})
-              }
-            />
+      ]}
+      moreButton={
+        <IconButton
+          icon="dots-horizontal"
+          label={t('common.more', {name})}
+          onPress={showActions}
+          style={styles.more}
+        />
+      }
+      onPress={() => connect(server.id)}
+      onLongPress={showActions}>
+      <Card outline={state === 'idle' ? undefined : badge.tone}>
+        <View style={[styles.heading, isLargeText && styles.stacked]}>
+          <View style={styles.names}>
+            <AppText variant="cardTitle" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText
+              variant="secondary"
+              color="secondaryText"
+              maxScale={1.5}
+              numberOfLines={1}>
+              {name === formatAddress(server)
+                ? t('servers.asUser', {username: server.username})
+                : formatAddress(server)}
+            </AppText>
           </View>
-          <View style={styles.facts}>
-            {error && state !== 'connected' && (
-              <AppText
-                variant="secondary"
-                color={badge.tone}
-                style={styles.error}>
-                {describeError(error, t)}
-              </AppText>
-            )}
-            <ServerFacts server={server} state={state} />
-          </View>
-        </Card>
-      </Touchable>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('common.more', {name})}
-        onPress={showActions}
-        style={styles.more}
-      />
+          <Pill
+            {...badge}
+            label={
+              seconds === null
+                ? t(`servers.state.${badgeKey}`)
+                : t('talk.retryIn', {seconds})
+            }
+          />
+        </View>
+        <View style={styles.facts}>
+          {error && state !== 'connected' && (
+            <AppText
+              variant="secondary"
+              color={badge.tone}
+              style={styles.error}>
+              {describeError(error, t)}
+            </AppText>
+          )}
+          <ServerFacts server={server} state={state} />
+        </View>
+      </Card>
     </SwipeRow>
   );
 };

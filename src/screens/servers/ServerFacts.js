@@ -7,6 +7,7 @@ import useDisplayInterval from '../../hooks/useDisplayInterval';
 import {useSession} from '../../hooks/useSessions';
 import useStore from '../../hooks/useStore';
 import {usesProxy} from '../../storage/createProxies';
+import {PROXY_ICON} from '../../utils/proxyText';
 
 const PING_INTERVAL_MS = 10000;
 
@@ -55,10 +56,7 @@ const ServerFacts = ({server, state}) => {
         <PingFacts serverId={server.id} />
       )}
       {proxy && (
-        <Pill
-          icon="shield-half-full"
-          label={t(`servers.proxy.${proxy.type}`)}
-        />
+        <Pill icon={PROXY_ICON} label={t(`servers.proxy.${proxy.type}`)} />
       )}
     </>
   );

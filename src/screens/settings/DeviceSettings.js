@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
+import PermissionBanner from '../../components/PermissionBanner';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
+import useAudioSetting from '../../hooks/useAudioSetting';
 import useStore from '../../hooks/useStore';
 import {PERMISSION_NAMES} from '../../ride/createPermissions';
-import useAudioSetting from '../audio/useAudioSetting';
-import PermissionBanner from '../device/PermissionBanner';
-import PermissionRow from '../device/PermissionRow';
+import PermissionRow from './PermissionRow';
 
 const DeviceSettings = () => {
   const {t} = useTranslation();

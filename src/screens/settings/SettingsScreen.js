@@ -7,6 +7,7 @@ import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
 import useAction from '../../hooks/useAction';
 import useStore from '../../hooks/useStore';
+import {PROXY_ICON} from '../../utils/proxyText';
 import DeviceSettings from './DeviceSettings';
 
 const THEME_ICONS = {
@@ -25,6 +26,7 @@ const SettingsScreen = ({navigation}) => {
 
   return (
     <Screen title={t('common.tabs.Settings')}>
+      <DeviceSettings />
       <Section title={t('settings.theme.title')}>
         <ChoiceTiles
           label={t('settings.theme.title')}
@@ -39,11 +41,10 @@ const SettingsScreen = ({navigation}) => {
           }
         />
       </Section>
-      <DeviceSettings />
       <Section title={t('settings.connections')}>
         <Card isList>
           <ListRow
-            icon="shield-half-full"
+            icon={PROXY_ICON}
             title={t('settings.proxies')}
             subtitle={t('settings.proxiesHint')}
             onPress={openRoute('Proxies')}

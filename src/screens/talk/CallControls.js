@@ -5,25 +5,28 @@ import TileRow from '../../components/TileRow';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import useStore from '../../hooks/useStore';
+import {isSelfMuted} from '../../utils/talkPresentation';
 import DisconnectPrompt from './DisconnectPrompt';
 
 const CallControls = () => {
   const {t} = useTranslation();
-  const {call, engine} = useApplication().client;
+  const {client, ride} = useApplication();
+  const {call, engine} = client;
   const {showSheet} = useSheet();
-  const {isMuted, isDeafened} = useStore(call.store);
+  const isMuted = useStore(call.store, isSelfMuted);
+  const isDeafened = useStore(call.store, state => state.isDeafened);
   const canReplay = useStore(engine.store, state => state.canReplay);
   const isReplaying = useStore(engine.store, state => state.isReplaying);
-  const isSilenced = isMuted || isDeafened;
+
   return (
     <TileRow>
       <Tile
         icon="microphone-off"
-        label={t(isSilenced ? 'talk.unmute' : 'talk.mute')}
+        label={t(isMuted ? 'talk.unmute' : 'talk.mute')}
         maxScale={1}
-        isSelected={isSilenced}
+        isSelected={isMuted}
         selectedTone="danger"
-        onPress={() => call.setMuted(!isSilenced)}
+        onPress={ride.talkKey.toggleMute}
       />
       <Tile
         icon="headphones-off"

@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import LevelMeter from '../../components/LevelMeter';
 import Pill from '../../components/Pill';
 import RecordingPill from '../../components/RecordingPill';
+import RoutePill from '../../components/RoutePill';
 import {useApplication} from '../../context/ApplicationContext';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import {MODE_ICONS} from '../../utils/talkPresentation';
-import RoutePill from '../device/RoutePill';
 
 const MAX_TEXT_SCALE = 1.1;
 

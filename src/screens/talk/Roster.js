@@ -7,12 +7,12 @@ import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
 import {useIsSpeaking, useSession} from '../../hooks/useSessions';
+import useSessionSheet from '../../hooks/useSessionSheet';
 import useStore from '../../hooks/useStore';
 import useUserPref from '../../hooks/useUserPref';
 import {sizes, spacing} from '../../theme';
-import {getChannelUsers} from '../channels/buildChannelRows';
-import UserSheet from '../channels/UserSheet';
-import useSessionSheet from '../channels/useSessionSheet';
+import {getChannelUsers} from '../../utils/buildChannelRows';
+import UserSheet from '../sheets/UserSheet';
 
 const RIDER_WIDTH = 80;
 const RIDER_EVENTS = {

@@ -16,11 +16,19 @@ import useTalk from './useTalk';
 
 const MAX_TEXT_SCALE = 1.3;
 
-function getSummaryColor({speakerNames, tone}) {
-  if (tone === 'warning' || tone === 'danger') {
-    return tone;
+/** The line under the channel's name. It gives the transmit mode when the button already shows the state. */
+function getSubtitle({summary, buttonLabel, mode, speakerNames, tone}, t) {
+  if (summary === buttonLabel) {
+    return {text: t(`talk.mode.${mode}`), color: 'secondaryText'};
   }
-  return speakerNames.length > 0 ? 'success' : 'secondaryText';
+
+  if (tone === 'warning' || tone === 'danger') {
+    return {text: summary, color: tone};
+  }
+  return {
+    text: summary,
+    color: speakerNames.length > 0 ? 'success' : 'secondaryText',
+  };
 }
 
 const ActiveTalkBar = () => {
@@ -29,6 +37,7 @@ const ActiveTalkBar = () => {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const talk = useTalk();
+  const subtitle = getSubtitle(talk, t);
   const server = useServer(talk.session?.serverId);
   // The button stays blue while others talk: the summary beside it turns green.
   const isReceiving = talk.status === 'receiving';
@@ -63,10 +72,10 @@ const ActiveTalkBar = () => {
             </AppText>
             <AppText
               variant="secondary"
-              color={getSummaryColor(talk)}
+              color={subtitle.color}
               maxScale={MAX_TEXT_SCALE}
               numberOfLines={1}>
-              {talk.summary}
+              {subtitle.text}
             </AppText>
           </View>
         </Touchable>

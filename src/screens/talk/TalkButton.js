@@ -2,40 +2,33 @@ import {useEffect, useId} from 'react';
 import {StyleSheet} from 'react-native';
 import Touchable from '../../components/Touchable';
 import {useApplication} from '../../context/ApplicationContext';
-import useStore from '../../hooks/useStore';
 
 /** How far a glove may slip off the button before the key is released. */
 const PRESS_RETENTION = {top: 200, bottom: 200, left: 200, right: 200};
 const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
 
-/** The talk key. With an open microphone there is nothing to key, so it mutes and unmutes. */
 const TalkButton = ({style, ...props}) => {
-  const {engine, call, storage} = useApplication().client;
-  const {mode, pttStyle} = useStore(storage.audioSettings.store);
+  const {talkKey} = useApplication().ride;
   const source = `screen${useId()}`;
 
-  // A button that unmounts while held never gets its release.
-  useEffect(() => () => engine.releaseKey(source), [engine, source]);
+  const toggleKey = () => talkKey.press(source, 'toggle');
 
-  if (mode === 'open') {
-    return (
-      <Touchable
-        {...props}
-        style={[styles.undimmed, style]}
-        onPress={() => call.setMuted(!call.store.getState().isMuted)}
-      />
-    );
-  }
+  // A button that unmounts while held never gets its release.
+  useEffect(() => () => talkKey.release(source), [talkKey, source]);
+
   return (
     <Touchable
       {...props}
       style={[styles.undimmed, style]}
       pressRetentionOffset={PRESS_RETENTION}
-      onPressIn={() => engine.pressKey(source, pttStyle)}
-      onPressOut={() => engine.releaseKey(source)}
-      // A screen reader cannot hold a button, so it always toggles.
+      // With a delay, a tap shorter than it would be lost.
+      delayPressIn={0}
+      onPressIn={() => talkKey.press(source)}
+      onPressOut={() => talkKey.release(source)}
+      // A screen reader cannot hold a button, so it always toggles. Android sends the action, and iOS the tap.
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => engine.pressKey(source, 'toggle')}
+      onAccessibilityAction={toggleKey}
+      onAccessibilityTap={toggleKey}
     />
   );
 };

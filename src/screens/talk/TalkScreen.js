@@ -1,15 +1,15 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import CallBanners from '../../components/CallBanners';
 import DeferredMount from '../../components/DeferredMount';
+import DegradedStagesBanner from '../../components/DegradedStagesBanner';
 import Screen from '../../components/Screen';
 import SessionPill from '../../components/SessionPill';
 import {useTheme} from '../../context/ThemeContext';
 import {useSessions} from '../../hooks/useSessions';
 import {getTalkSession} from '../../sessions/talkStatus';
 import {spacing} from '../../theme';
-import DegradedStagesBanner from '../audio/DegradedStagesBanner';
-import CallBanners from './CallBanners';
 import CallControls from './CallControls';
 import MicrophoneStatus from './MicrophoneStatus';
 import ReconnectPanel from './ReconnectPanel';

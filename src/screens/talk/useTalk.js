@@ -8,7 +8,7 @@ import {getTalkPresentation} from '../../utils/talkPresentation';
 /** Returns the talk status with its colour, icon and words. */
 export default function useTalk() {
   const {t} = useTranslation();
-  const client = useApplication().client;
+  const {client, ride} = useApplication();
   const engine = useStore(client.engine.store);
   const audioSettings = useStore(client.storage.audioSettings.store);
   const talkStatus = getTalkStatus({
@@ -18,13 +18,17 @@ export default function useTalk() {
     engine,
   });
   const secondsToRetry = useSecondsToRetry(talkStatus.session?.nextRetryAtMs);
-  const {isKeyed, isLatched} = engine;
+  const isInterrupted = useStore(
+    ride.routes.store,
+    state => state.isInterrupted,
+  );
   return {
     ...talkStatus,
     ...getTalkPresentation(
-      {talkStatus, audioSettings, isKeyed, isLatched, secondsToRetry},
+      {talkStatus, audioSettings, engine, isInterrupted, secondsToRetry},
       t,
     ),
+
     secondsToRetry,
   };
 }

@@ -1,15 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {BLOCK_MS} from '../../../audio/constants';
+import AudioDeviceBanner from '../../../components/AudioDeviceBanner';
 import Card from '../../../components/Card';
+import DegradedStagesBanner from '../../../components/DegradedStagesBanner';
+import PermissionBanner from '../../../components/PermissionBanner';
 import Pill from '../../../components/Pill';
 import Screen from '../../../components/Screen';
 import {useApplication} from '../../../context/ApplicationContext';
 import {useTheme} from '../../../context/ThemeContext';
+import useAudioHold from '../../../hooks/useAudioHold';
 import useStore from '../../../hooks/useStore';
-import PermissionBanner from '../../device/PermissionBanner';
-import DegradedStagesBanner from '../DegradedStagesBanner';
 import RecorderRow from '../RecorderRow';
-import useAudioHold from '../useAudioHold';
 import LoadSection from './LoadSection';
 import SoundLogSection from './SoundLogSection';
 import SpectrumCard from './SpectrumCard';
@@ -44,18 +45,23 @@ const DiagnosticsScreen = () => {
     engine.store,
     state => state.isSlowMode && state.disabledStages.length > 0,
   );
+  const isCapturing = useStore(engine.store, state => state.isCapturing);
   useAudioHold();
 
   return (
     <Screen
       title={t('audio.diagnostics.title')}
       footer={isBannerPinned && <DegradedStagesBanner />}
-      headerRight={!isLargeText && <BlockTimePill diagnostics={diagnostics} />}>
+      headerRight={
+        isCapturing &&
+        !isLargeText && <BlockTimePill diagnostics={diagnostics} />
+      }>
       <PermissionBanner
         name="microphone"
         title={t('audio.microphone.permissionTitle')}
         message={t('audio.microphone.permissionMessage')}
       />
+      <AudioDeviceBanner />
       {!isBannerPinned && <DegradedStagesBanner />}
       <SpectrumCard diagnostics={diagnostics} />
       <StagesCard diagnostics={diagnostics} />

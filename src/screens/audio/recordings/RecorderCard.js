@@ -4,15 +4,15 @@ import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Card from '../../../components/Card';
 import LevelMeter from '../../../components/LevelMeter';
+import PermissionBanner from '../../../components/PermissionBanner';
 import SwitchRow from '../../../components/SwitchRow';
 import {useApplication} from '../../../context/ApplicationContext';
 import useAction from '../../../hooks/useAction';
+import usePermission from '../../../hooks/usePermission';
 import useStore from '../../../hooks/useStore';
 import {isAllowed} from '../../../ride/createPermissions';
 import {spacing} from '../../../theme';
 import getServerName from '../../../utils/getServerName';
-import PermissionBanner from '../../device/PermissionBanner';
-import usePermission from '../../device/usePermission';
 import formatDuration from '../formatDuration';
 
 const RecordingProgress = () => {

@@ -1,4 +1,0 @@
-import RemoteLearningScreen from '../screens/device/RemoteLearningScreen';
-import RemotesScreen from '../screens/device/RemotesScreen';
-
-export default {Remotes: RemotesScreen, RemoteLearning: RemoteLearningScreen};

@@ -1,7 +1,0 @@
-import {useApplication} from '../../context/ApplicationContext';
-import useStore from '../../hooks/useStore';
-
-export default function useProxies() {
-  const {proxies} = useApplication().client.storage;
-  return useStore(proxies.store, state => state.items);
-}
