@@ -6,6 +6,7 @@ import {buildPreview, launchBrowser, openPreview} from '../browser/openPreview';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const RECOVERY_SCENE = 'settings/recovery';
+const RESIZE_SETTLE_MS = 400;
 const ANIMATION_SETTLE_MS = 800;
 
 const {values: options} = parseArgs({
@@ -52,6 +53,8 @@ async function captureScene(browser, url, {name, showScene}) {
     await showScene(preview);
     for (const size of sizes) {
       await preview.page.setViewportSize(parseSize(size));
+      // react-native-web misses a colour scheme change during the render that a resize causes.
+      await preview.page.waitForTimeout(RESIZE_SETTLE_MS);
       for (const theme of themes) {
         await preview.page.emulateMedia({colorScheme: theme});
         await preview.page.waitForTimeout(ANIMATION_SETTLE_MS);

@@ -3,14 +3,15 @@ import {useTheme} from '../context/ThemeContext';
 import {radii, spacing} from '../theme';
 import AppText from './AppText';
 
-/** Shows a hexadecimal digest in groups of four, on two equal lines. */
+/** Shows a hexadecimal digest in groups of four, on two equal lines, or four with large text. */
 const Fingerprint = ({value, color = 'text'}) => {
-  const {colors} = useTheme();
-  const groups = value.toUpperCase().match(/.{1,4}/g);
-  const half = Math.ceil(groups.length / 2);
-  const lines = [groups.slice(0, half), groups.slice(half)].map(line =>
-    line.join(' '),
-  );
+  const {colors, isLargeText} = useTheme();
+  const lineCount = isLargeText ? 4 : 2;
+  const lineLength = 4 * Math.ceil(value.length / 4 / lineCount);
+  const lines = value
+    .toUpperCase()
+    .match(new RegExp(`.{1,${lineLength}}`, 'g'))
+    .map(line => line.match(/.{1,4}/g).join(' '));
   return (
     <View style={[styles.box, {backgroundColor: colors.raised}]}>
       <AppText variant="secondary" color={color} selectable style={styles.text}>

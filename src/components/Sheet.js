@@ -8,18 +8,21 @@ import {
   View,
 } from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/ThemeContext';
 import {radii, spacing} from '../theme';
 
 const MAX_WIDTH = 560;
 /** Keeps a strip of backdrop to tap above a long sheet. A short window has one at each side. */
-const MAX_HEIGHT_FRACTION = 0.82;
+const TOP_MARGIN = 72;
 
 /** Open while it has children. It is not a native modal, so one sheet can follow another on iOS. */
 const Sheet = ({children, onDismiss}) => {
   const {t} = useTranslation();
   const {colors, isShort} = useTheme();
   const {height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxHeight = height - insets.top - insets.bottom - TOP_MARGIN;
   const sheetRef = useRef(null);
   const isOpen = Boolean(children);
   const isOpenRef = useRef(isOpen);
@@ -81,7 +84,7 @@ const Sheet = ({children, onDismiss}) => {
         onClose={() => setCloseCount(count => count + 1)}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={!isShort && {maxHeight: height * MAX_HEIGHT_FRACTION}}>
+          style={!isShort && {maxHeight}}>
           <View
             role="dialog"
             onAccessibilityEscape={onDismiss}

@@ -69,6 +69,14 @@ test('with an open microphone a tap mutes', async () => {
   expect(screen.getByText('Muted')).toBeOnTheScreen();
 });
 
+test("a screen reader's double tap latches a button that is set to hold", async () => {
+  const app = await openTalkScreen();
+
+  await firePanelEvents(app, 'accessibilityTap');
+
+  expect(screen.getByText('Tap to stop')).toBeOnTheScreen();
+});
+
 test('during a phone call the button says Paused', async () => {
   const app = await openTalkScreen();
 

@@ -50,7 +50,8 @@ export default {
   async swipe(preview) {
     await addServer(preview, CLUB);
     const {mouse} = preview.page;
-    await preview.findElement('Connect').hover();
+    await preview.waitForText('Club Room');
+    await mouse.move(300, 120);
     await mouse.down();
     await mouse.move(40, 120, {steps: 10});
     await mouse.up();

@@ -3,22 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
-import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
-import {useApplication} from '../../context/ApplicationContext';
 import {useIsSpeaking, useSession} from '../../hooks/useSessions';
 import useSessionSheet from '../../hooks/useSessionSheet';
-import useStore from '../../hooks/useStore';
 import useUserPref from '../../hooks/useUserPref';
 import {sizes, spacing} from '../../theme';
 import {getChannelUsers} from '../../utils/buildChannelRows';
 import UserSheet from '../sheets/UserSheet';
 
 const RIDER_WIDTH = 80;
-const RIDER_EVENTS = {
-  lost: {tone: 'warning', icon: 'account-alert', key: 'talk.riderLost'},
-  back: {tone: 'success', icon: 'account-check', key: 'talk.riderBack'},
-};
 
 const Rider = memo(({serverId, user, isCompact}) => {
   const showSheet = useSessionSheet(serverId);
@@ -46,24 +39,7 @@ const Rider = memo(({serverId, user, isCompact}) => {
   );
 });
 
-const RiderEvent = () => {
-  const {t} = useTranslation();
-  const {call} = useApplication().client;
-  const event = useStore(call.store, state => state.riderEvent);
-  if (!event) {
-    return null;
-  }
-  const {key, ...appearance} = RIDER_EVENTS[event.type];
-  return (
-    <Pill
-      {...appearance}
-      label={t(key, {name: event.name})}
-      style={styles.event}
-    />
-  );
-};
-
-/** The other riders in the channel, and who last dropped out or returned. */
+/** The other riders in the channel. */
 const Roster = ({serverId, isCompact}) => {
   const {t} = useTranslation();
   const {users, channelId, ownSession, isStale} =
@@ -105,7 +81,6 @@ const Roster = ({serverId, isCompact}) => {
           {t('talk.alone')}
         </AppText>
       )}
-      <RiderEvent />
     </View>
   );
 };
@@ -122,7 +97,6 @@ const styles = StyleSheet.create({
   mutedName: {textDecorationLine: 'line-through'},
   stale: {opacity: 0.5},
   alone: {paddingVertical: spacing.md},
-  event: {alignSelf: 'center', marginTop: spacing.xs},
 });
 
 export default Roster;

@@ -16,9 +16,9 @@ import useTalk from './useTalk';
 
 const MAX_TEXT_SCALE = 1.3;
 
-/** The line under the channel's name. It gives the transmit mode when the button already shows the state. */
-function getSubtitle({summary, buttonLabel, mode, speakerNames, tone}, t) {
-  if (summary === buttonLabel) {
+/** The line under the channel's name. It gives the transmit mode when the button already says On air. */
+function getSubtitle({status, summary, mode, speakerNames, tone}, t) {
+  if (status === 'transmitting' && speakerNames.length === 0) {
     return {text: t(`talk.mode.${mode}`), color: 'secondaryText'};
   }
 
@@ -33,7 +33,7 @@ function getSubtitle({summary, buttonLabel, mode, speakerNames, tone}, t) {
 
 const ActiveTalkBar = () => {
   const {t} = useTranslation();
-  const {colors, isWide} = useTheme();
+  const {colors, isWide, showsRowIcons} = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const talk = useTalk();
@@ -82,11 +82,13 @@ const ActiveTalkBar = () => {
         <TalkButton
           testID="talk-bar-button"
           style={[styles.button, {backgroundColor: colors[background]}]}>
-          <Icon
-            name={isReceiving ? 'microphone' : talk.icon}
-            size={22}
-            color={foreground}
-          />
+          {showsRowIcons && (
+            <Icon
+              name={isReceiving ? 'microphone' : talk.icon}
+              size={22}
+              color={foreground}
+            />
+          )}
           <AppText
             variant="bodyStrong"
             color={foreground}

@@ -13,6 +13,7 @@ import {spacing} from '../../theme';
 import CallControls from './CallControls';
 import MicrophoneStatus from './MicrophoneStatus';
 import ReconnectPanel from './ReconnectPanel';
+import RiderEvent from './RiderEvent';
 import Roster from './Roster';
 import TalkPanel from './TalkPanel';
 import TalkTargets from './TalkTargets';
@@ -42,6 +43,7 @@ const TalkScreen = ({navigation}) => {
   const panel = isLinkUp ? <TalkPanel /> : <ReconnectPanel />;
   const context = (
     <DeferredMount>
+      <RiderEvent />
       <TalkTargets />
       <CallBanners />
       <DegradedStagesBanner />
