@@ -212,8 +212,12 @@ export function createAudioEngine({
       }
     },
 
+    /** During a replay it stops that replay, so one button serves both. */
     replayLastTransmission() {
-      if (store.getState().canReplay && !devices.isSuspended()) {
+      const {canReplay, isReplaying} = store.getState();
+      if (isReplaying) {
+        player.stopReplay();
+      } else if (canReplay && !devices.isSuspended()) {
         player.startReplay();
       } else {
         playCue('blocked');
@@ -244,7 +248,6 @@ export function createAudioEngine({
     setDeviceGuard: devices.setGuard,
     removeSpeaker: player.removeSpeaker,
     playClip: player.playClip,
-    stopReplay: player.stopReplay,
     stopSoundCheck: soundCheck.stop,
     restoreStages: chain.restoreStages,
     setDiagnosticsEnabled: chain.setDiagnosticsEnabled,

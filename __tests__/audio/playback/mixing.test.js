@@ -201,6 +201,18 @@ describe('replay', () => {
     expect(engine.store.getState().isReplaying).toBe(false);
   });
 
+  test('a second press stops it', async () => {
+    const {engine, receive, listen} = await createCall();
+    receive('ana', encodeTone(1));
+    await listen(1500);
+    engine.replayLastTransmission();
+    await listen(200);
+
+    engine.replayLastTransmission();
+
+    expect(measureAudibleMs(await listen(1000))).toBeLessThan(100);
+  });
+
   test('answers with the blocked cue when nothing has been heard', async () => {
     const {engine, cues} = await createCall();
 

@@ -64,7 +64,6 @@ export function createPlayer({codec, scheduler, store, acquire}) {
     },
 
     startReplay() {
-      stopReplay();
       const clip = createPacketClip(codec, history.getLatestPackets());
       store.setState({isReplaying: true});
       stopReplayClip = playClip(clip, () => {
