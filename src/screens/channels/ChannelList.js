@@ -36,10 +36,14 @@ const ChannelList = ({serverId, header}) => {
     [],
   );
   const renderRow = useCallback(
-    ({item: {key, type, ...row}}) =>
+    ({item: {key, type, channel, ...row}}) =>
       type === 'channel' ? (
         <ChannelRow
           {...row}
+          channelId={channel.id}
+          name={channel.name}
+          canEnter={channel.canEnter}
+          canSpeak={channel.canSpeak}
           serverId={serverId}
           isStale={isStale}
           onExpand={setExpanded}

@@ -12,16 +12,14 @@ import ChannelSheet from './ChannelSheet';
 import TreeRow from './TreeRow';
 import useJoinChannel from './useJoinChannel';
 
-const ChannelPills = ({channel, isOwn, userCount}) => {
+const ChannelPills = ({canEnter, canSpeak, isOwn, userCount}) => {
   const {t} = useTranslation();
   return (
     <View style={styles.pills}>
-      {channel.canEnter === false && !isOwn ? (
+      {!canEnter && !isOwn ? (
         <Pill icon="key-variant" label={t('channels.locked')} />
       ) : (
-        channel.canSpeak === false && (
-          <Pill icon="lock" label={t('channels.listenOnly')} />
-        )
+        !canSpeak && <Pill icon="lock" label={t('channels.listenOnly')} />
       )}
       {isOwn && <Pill tone="accent" label={t('channels.here')} />}
       {userCount > 0 && (
@@ -31,9 +29,13 @@ const ChannelPills = ({channel, isOwn, userCount}) => {
   );
 };
 
+/** Takes fields and not the channel, so a permission reply that changes none of them renders nothing. */
 const ChannelRow = ({
   serverId,
-  channel,
+  channelId,
+  name,
+  canEnter,
+  canSpeak,
   isExpanded,
   isExpandable,
   userCount,
@@ -44,9 +46,8 @@ const ChannelRow = ({
   const showSheet = useSessionSheet(serverId);
   const joinChannel = useJoinChannel(serverId);
   const {isOwn} = frameProps;
-  const {name} = channel;
   const showDetails = () =>
-    showSheet(<ChannelSheet serverId={serverId} channelId={channel.id} />);
+    showSheet(<ChannelSheet serverId={serverId} channelId={channelId} />);
 
   return (
     <TreeRow isFirst {...frameProps}>
@@ -57,7 +58,7 @@ const ChannelRow = ({
             name,
           })}
           aria-expanded={isExpanded}
-          onPress={() => onExpand(channel.id, !isExpanded)}
+          onPress={() => onExpand(channelId, !isExpanded)}
         />
       ) : (
         <View style={styles.leaf}>
@@ -66,7 +67,7 @@ const ChannelRow = ({
       )}
       <Touchable
         accessibilityHint={isOwn ? undefined : t('channels.joinNamed', {name})}
-        onPress={isOwn ? showDetails : () => joinChannel(channel)}
+        onPress={isOwn ? showDetails : () => joinChannel({id: channelId, name})}
         onLongPress={showDetails}
         style={styles.body}>
         <AppText
@@ -76,7 +77,8 @@ const ChannelRow = ({
           {name}
         </AppText>
         <ChannelPills
-          channel={channel}
+          canEnter={canEnter}
+          canSpeak={canSpeak}
           isOwn={isOwn}
           userCount={isExpanded ? 0 : userCount}
         />
