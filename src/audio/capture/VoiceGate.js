@@ -20,7 +20,7 @@ const CLEAR_SPEECH_PROBABILITY = 0.9;
 
 // A cumulative sum of log odds: clear speech opens the gate in a few blocks and
 // doubtful speech within the look-ahead, while a short false alarm decays.
-const EVIDENCE_BIAS = 0.5;
+const EVIDENCE_BIAS = 1;
 const EVIDENCE_TO_OPEN = 5;
 
 /** Decides per block whether the user is speaking, from the denoised level and the speech probability. */
