@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {concatBytes} from '../../src/mumble/wire/bytes';
+import {concatBytes} from '../../src/utils/bytes';
 import {encodeFrame, FrameReader} from '../../src/mumble/wire/framing';
 import {decodeMessage, encodeMessage} from '../../src/mumble/wire/messages';
 import {MAX_STRING_BYTE_COUNT} from '../../src/mumble/wire/protobuf';

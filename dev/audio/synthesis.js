@@ -122,7 +122,7 @@ export function generateWind({durationS, levelDb, seed = 1}) {
 }
 
 /** Firing pulses whose rate revs over more than an octave. */
-export function generateEngine({durationS, levelDb, seed = 1}) {
+function generateEngine({durationS, levelDb, seed = 1}) {
   const random = createRandom(seed);
   const getThrottle = createContour(random, 0.3 + random(), durationS);
   const meanFiringHz = 40 + 120 * random();

@@ -1,5 +1,5 @@
 import {formatBanAddress} from '../../src/mumble/admin/banAddress';
-import {createDataView} from '../../src/mumble/wire/bytes';
+import {createDataView} from '../../src/utils/bytes';
 import CodedError from '../../src/utils/CodedError';
 import DelayLine from './DelayLine';
 import {deriveHex} from './digest';

@@ -1,5 +1,5 @@
 import {resolveEndpoints} from './endpoints';
-import {createDataView} from './wire/bytes';
+import {createDataView} from '../utils/bytes';
 
 const REQUEST_LENGTH = 12;
 const REPLY_LENGTH = 24;

@@ -1,7 +1,7 @@
 import CryptState from '../../../src/mumble/voice/CryptState';
 import {FrameReader} from '../../../src/mumble/wire/framing';
 import {decodeMessage, encodeMessage} from '../../../src/mumble/wire/messages';
-import {concatBytes} from '../../../src/mumble/wire/bytes';
+import {concatBytes} from '../../../src/utils/bytes';
 import {decodePacket} from '../../../src/mumble/wire/voicePacket';
 import {deriveBytes} from '../digest';
 import {getPermissions} from './acl';

@@ -1,3 +1,4 @@
+import {concatBytes} from '../../utils/bytes';
 import {SAMPLE_RATE} from '../constants';
 import {getPacketSampleCount} from '../opusPacket';
 import {
@@ -79,16 +80,7 @@ export class OggOpusWriter {
     if (this.packets.length > 0) {
       this.finishPage(isLast ? LAST_PAGE_FLAG : 0);
     }
-    const pages = this.pages.splice(0);
-    const bytes = new Uint8Array(
-      pages.reduce((sum, page) => sum + page.length, 0),
-    );
-    let offset = 0;
-    for (const page of pages) {
-      bytes.set(page, offset);
-      offset += page.length;
-    }
-    return bytes;
+    return concatBytes(this.pages.splice(0));
   }
 
   finishPage(flags) {

@@ -1,6 +1,6 @@
 import {resolveEndpoints} from '../endpoints';
 import {createConnectionError} from '../errors';
-import {concatBytes} from '../wire/bytes';
+import {concatBytes} from '../../utils/bytes';
 import {encodeMessage} from '../wire/messages';
 import MessagePump from './MessagePump';
 

@@ -1,5 +1,5 @@
 import protobuf from 'protobufjs/minimal';
-import {concatBytes} from './bytes';
+import {concatBytes} from '../../utils/bytes';
 
 const {Reader, Writer, util} = protobuf;
 
