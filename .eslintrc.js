@@ -33,6 +33,10 @@ const UI_IMPORTS = {
   ],
   message: 'This layer runs without React and React Native.',
 };
+const RIDE_IMPORTS = {
+  group: ['**/ride/**'],
+  message: 'Imports point from ride to sessions.',
+};
 const SESSION_IMPORTS = {
   group: ['**/sessions/**', '**/ride/**'],
   message: 'Imports point from sessions to mumble, audio and storage.',
@@ -73,8 +77,17 @@ module.exports = {
       rules: restrictImports(DEV_IMPORTS, DEVICE_IMPORTS),
     },
     {
-      files: ['src/{sessions,ride,utils}/**'],
+      files: ['src/{ride,utils}/**'],
       rules: restrictImports(DEV_IMPORTS, DEVICE_IMPORTS, UI_IMPORTS),
+    },
+    {
+      files: ['src/sessions/**'],
+      rules: restrictImports(
+        DEV_IMPORTS,
+        DEVICE_IMPORTS,
+        UI_IMPORTS,
+        RIDE_IMPORTS,
+      ),
     },
     {
       files: ['src/{mumble,audio,storage}/**'],
