@@ -39,6 +39,12 @@ export default {
     await preview.connect();
   },
   large: preview => preview.connect({label: 'Rally', host: LARGE_HOST}),
+  'large-deep': preview =>
+    preview.connect({
+      label: 'Rally',
+      host: LARGE_HOST,
+      channelPath: ['Group 9', 'Group 95'],
+    }),
   async user(preview) {
     await joinSundayRide(preview);
     await preview.press('Jonas');

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import CallBanners from '../../components/CallBanners';
 import ChoiceTiles from '../../components/ChoiceTiles';
+import DeferredMount from '../../components/DeferredMount';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -46,9 +47,11 @@ const ChannelsScreen = ({navigation}) => {
     state => state.activeServerId ?? state.items.at(-1)?.serverId,
   );
   const server = useServer(serverId);
+  // The list waits for the first join, so that it opens at the rider's channel.
   const hasChannels = useSession(
     serverId,
-    session => session.state !== 'failed' && session.channels.size > 0,
+    ({state, channels}) =>
+      ['connected', 'reconnecting'].includes(state) && channels.size > 0,
   );
   const title = t('common.tabs.Channels');
 
@@ -85,18 +88,19 @@ const ChannelsScreen = ({navigation}) => {
         </>
       }>
       {hasChannels ? (
-        <ChannelList
-          key={serverId}
-          serverId={serverId}
-          header={
-            <>
-              <ServerSwitcher serverId={serverId} />
-              <CallBanners />
-              <RideSetupBanner />
-              <WelcomeCard serverId={serverId} />
-            </>
-          }
-        />
+        <DeferredMount key={serverId}>
+          <ChannelList
+            serverId={serverId}
+            header={
+              <>
+                <ServerSwitcher serverId={serverId} />
+                <CallBanners />
+                <RideSetupBanner />
+                <WelcomeCard serverId={serverId} />
+              </>
+            }
+          />
+        </DeferredMount>
       ) : (
         <>
           <ServerSwitcher serverId={serverId} />
