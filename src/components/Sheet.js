@@ -82,7 +82,9 @@ const Sheet = ({children, onDismiss}) => {
         indicatorStyle={[styles.indicator, {backgroundColor: colors.border}]}
         onBeforeClose={() => isOpenRef.current && onDismiss()}
         onClose={() => setCloseCount(count => count + 1)}>
+        {/* The key starts replacing content at its top. */}
         <ScrollView
+          key={lastContent?.key}
           keyboardShouldPersistTaps="handled"
           style={!isShort && {maxHeight}}>
           <View
