@@ -4,6 +4,7 @@ import {
   createDevice,
   getItems,
   openStorage,
+  rejectNextCall,
 } from './openStorage';
 
 const PROXY_MISSING = expect.objectContaining({code: 'proxyMissing'});
@@ -80,6 +81,17 @@ test('deleting a proxy removes its password', async () => {
   await proxies.remove(proxy.id);
 
   expect(device.keychain.entries.size).toBe(0);
+});
+
+test('a proxy whose password cannot be deleted stays, so that deleting can be repeated', async () => {
+  const {proxies, proxy, device} = await openWithProxiedServer({
+    isGlobal: false,
+  });
+  rejectNextCall(device.keychain, 'removeSecret');
+
+  await expect(proxies.remove(proxy.id)).rejects.toThrow('I/O error');
+
+  expect(getItems(proxies)).toEqual([proxy]);
 });
 
 test('unreadable proxies do not make a server direct, also after a later write', async () => {

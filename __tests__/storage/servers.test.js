@@ -80,6 +80,16 @@ test("removing a server removes its secrets and preferences, and no other's", as
   expect(getItems(userPrefs).map(pref => pref.serverId)).toEqual([kept.id]);
 });
 
+test('a server whose password cannot be deleted stays, so that deleting can be repeated', async () => {
+  const {servers, device} = await openStorage();
+  const server = await servers.add({...SERVER, password: 'secret'});
+  rejectNextCall(device.keychain, 'removeSecret');
+
+  await expect(servers.remove(server.id)).rejects.toThrow('I/O error');
+
+  expect(getItems(servers)).toEqual([server]);
+});
+
 test('concurrent adds stop at 100 servers', async () => {
   const {servers} = await openStorage();
 

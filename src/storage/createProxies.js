@@ -71,6 +71,8 @@ export function createProxies({table, serverTable, keychain, enqueue}) {
       }
       return server.proxyId === GLOBAL_PROXY_ID ? GLOBAL_PROXY_ID : null;
     };
+    // The record goes last, so that after a failure the user can repeat the removal.
+    await passwords.removePassword(id);
     await serverTable.write(
       servers.map(server =>
         usesProxy(server, proxy)
@@ -79,7 +81,6 @@ export function createProxies({table, serverTable, keychain, enqueue}) {
       ),
     );
     await table.write(omitRecord(items, id));
-    await passwords.removePassword(id);
   }
 
   /** An unreadable record may be the global proxy, whose servers must not become direct without it. */

@@ -85,14 +85,16 @@ export function createServers({table, userPrefTable, keychain, enqueue}) {
     return server;
   }
 
+  /** The record goes last, so that after a failure the user can repeat the removal. */
   async function remove(id) {
-    await table.write(omitRecord(await table.read(), id));
+    const items = await table.read();
     await passwords.removePassword(id);
     await keychain.removeSecret(getTokensKey(id));
     const prefs = userPrefTable.store.getState().items;
     if (prefs.some(pref => pref.serverId === id)) {
       await userPrefTable.write(prefs.filter(pref => pref.serverId !== id));
     }
+    await table.write(omitRecord(items, id));
   }
 
   async function getTokens(id) {
