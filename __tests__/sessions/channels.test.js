@@ -175,6 +175,19 @@ test('a link to a closed channel shows the refusal', async () => {
   });
 });
 
+test('a link to a closed channel that is opened during an outage keeps the rider in their channel', async () => {
+  const rider = await createIdleRider();
+
+  await dropAndReconnect(rider, () =>
+    rider.sessions.connect(rider.serverId, {channelPath: ['Marshals']}),
+  );
+
+  expect(rider.getRideSession()).toMatchObject({
+    channelId: RIDE_CHANNEL.id,
+    notice: {code: 'permissionDenied'},
+  });
+});
+
 test('a move to a listen-only channel has a cue', async () => {
   const {advance, controls, cues} = await createIdleRider();
 
@@ -182,4 +195,18 @@ test('a move to a listen-only channel has a cue', async () => {
   await advance(LOGIN_DURATION_MS);
 
   expect(cues).toEqual(['serverMuted']);
+});
+
+test('connecting again after a kick repeats the cue of a listen-only channel', async () => {
+  const {advance, controls, cues, serverId, sessions} = await createIdleRider({
+    channelPath: ['Announcements'],
+  });
+  await advance(LOGIN_DURATION_MS);
+  controls.kick(ALPINE_HOST);
+  await advance(LOGIN_DURATION_MS);
+
+  sessions.connect(serverId);
+  await advance(LOGIN_DURATION_MS);
+
+  expect(cues).toEqual(['serverMuted', 'retriesStopped', 'serverMuted']);
 });

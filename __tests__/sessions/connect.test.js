@@ -98,6 +98,20 @@ test("editing the address does not carry the old server's channel over", async (
   expect(getRideSession()).toMatchObject({state: 'connected', channelId: 0});
 });
 
+test("editing the address drops the old server's channels and welcome text", async () => {
+  const {controls, serverId, settle, storage, getRideSession} =
+    await createIdleRider();
+  controls.setUnreachable(VAN_HOST, true);
+
+  await settle(storage.servers.update(serverId, VAN));
+
+  expect(getRideSession()).toMatchObject({
+    channels: new Map(),
+    channelId: null,
+    welcomeText: '',
+  });
+});
+
 test('editing the label keeps the connection', async () => {
   const {controls, serverId, settle, storage} = await createIdleRider();
 

@@ -67,12 +67,12 @@ export default class ChannelKeeper {
   /** Joins the link's channel or the home channel. Resolves to a notice, or null on success. */
   enter(transport, view, {isRejoin}) {
     if (this.linkPath) {
-      return this.enterLinkChannel(transport, view);
+      return this.enterLinkChannel(transport, view, isRejoin);
     }
     return this.enterHomeChannel(transport, view, isRejoin);
   }
 
-  async enterLinkChannel(transport, view) {
+  async enterLinkChannel(transport, view, isRejoin) {
     const path = this.linkPath;
     const {channelId, isComplete} = resolveChannelPath(view.channels, path);
     const error = await tryJoin(transport, view, channelId);
@@ -81,10 +81,15 @@ export default class ChannelKeeper {
       this.linkPath = null;
     }
     this.clearFallback();
+    if (error?.code === 'permissionDenied') {
+      // A refused link must not take the place of the rejoin.
+      if (isRejoin) {
+        await this.enterHomeChannel(transport, view, isRejoin);
+      }
+      return {code: error.code, details: error.details};
+    }
     if (error) {
-      return error.code === 'permissionDenied'
-        ? {code: error.code, details: error.details}
-        : createNotice('rejoinFailed', path, error);
+      return createNotice('rejoinFailed', path, error);
     }
     return isComplete ? null : createNotice('channelNotFound', path);
   }

@@ -61,19 +61,17 @@ export default class Session extends EventEmitter {
     this.emit('change');
   }
 
-  /** Connects on the user's request, replacing any current link. */
+  /** Connects on the user's request, discarding any current link and what it reported. */
   start() {
     this.closeLink();
     this.hasLoggedIn = false;
+    this.isSilenced = false;
     this.lastEndpoint = null;
     this.channelKeeper.restoreHome(this.getServer().lastChannelPath);
     this.routeKey = getRouteKey(this.storage, this.getServer());
     this.update({
-      ...DISCONNECTED_FIELDS,
-      state: 'connecting',
+      ...createSnapshot(this.serverId),
       isOffline: !this.services.networkStatus.getStatus().isConnected,
-      error: null,
-      notice: null,
     });
     this.attemptWithin(MANUAL_ATTEMPT_LIMIT);
   }
