@@ -233,17 +233,45 @@ test('a permission granted in the system settings applies on return to the app',
   expect(await talk(rider)).toEqual([ALPINE_HOST]);
 });
 
-test('a server mute has a cue, and a notice while it lasts', async () => {
-  const {advance, controls, cues, getRideSession} = await joinRide(client);
+test('a permission that cannot be read does not stop the app from starting', async () => {
+  jest
+    .spyOn(client.services.permissions, 'getStatus')
+    .mockRejectedValue(new Error('no activity'));
+
+  await expect(client.start()).resolves.toBeUndefined();
+});
+
+test('a server mute has a cue', async () => {
+  const {advance, controls, cues} = await joinRide(client);
 
   controls.setServerMute(ALPINE_HOST, true);
   await advance(500);
+
+  expect(cues).toEqual(['serverMuted']);
+});
+
+test('a server mute has a notice while it lasts', async () => {
+  const {advance, controls, getRideSession} = await joinRide(client);
+  controls.setServerMute(ALPINE_HOST, true);
+  await advance(500);
   expect(getRideSession().notice.code).toBe('serverMuted');
+
   controls.setServerMute(ALPINE_HOST, false);
   await advance(500);
 
-  expect(cues).toEqual(['serverMuted']);
   expect(getRideSession().notice).toBeNull();
+});
+
+test('muting a rider who is speaking clears their mark', async () => {
+  const {advance, controls, serverId, sessions} = await joinRide(client);
+  controls.speak(ALPINE_HOST, 'Ana', 2000);
+  await advance(300);
+  expect(Object.keys(sessions.speakingStore.getState())).toHaveLength(1);
+
+  await sessions.setUserPref(serverId, 'Ana', {muted: true});
+  await advance(40);
+
+  expect(sessions.speakingStore.getState()).toEqual({});
 });
 
 test('a drop clears who is speaking', async () => {
@@ -276,3 +304,14 @@ test.each([
     expect(cues).toEqual(expectedCues);
   },
 );
+
+test('a rider whom an admin renames is not announced as lost', async () => {
+  const {advance, cues, serverId, sessions, settle} = await createIdleRider();
+  const admin = sessions.getAdmin(serverId);
+  const {id} = await settle(admin.findRegisteredUser('Ana'));
+
+  await settle(admin.renameRegisteredUser(id, 'Anabela'));
+  await advance(LOSS_GRACE_MS);
+
+  expect(cues).toEqual([]);
+});

@@ -6,6 +6,8 @@ import {
 } from '../../src/sessions/createRiderAlerts';
 import {LOSS_GRACE_MS} from '../../src/sessions/createRiderPresence';
 
+const SESSIONS_BY_NAME = {Sam: 0, Ana: 1, Rui: 2, Mara: 3};
+
 /** `setRoster` takes `{name: channelId}`. We are Sam, in channel 1 unless the roster moves us. */
 function createAlerts(initialRoster) {
   const scheduler = createManualScheduler();
@@ -18,7 +20,10 @@ function createAlerts(initialRoster) {
   });
   function setRoster(roster, state = 'connected') {
     const users = Object.entries({Sam: 1, ...roster}).map(
-      ([name, channelId], session) => [session, {session, name, channelId}],
+      ([name, channelId]) => {
+        const session = SESSIONS_BY_NAME[name];
+        return [session, {session, name, channelId}];
+      },
     );
     const {channelId} = users[0][1];
     alerts.update([

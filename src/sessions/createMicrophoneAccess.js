@@ -10,7 +10,7 @@ const ACCESS_BY_STATUS = {
 export function createMicrophoneAccess({permissions, onChange}) {
   let pendingPrompt = null;
 
-  async function refreshStatus() {
+  async function readStatus() {
     const status = await permissions.getStatus('microphone');
     onChange(ACCESS_BY_STATUS[status]);
     return status;
@@ -27,12 +27,13 @@ export function createMicrophoneAccess({permissions, onChange}) {
   }
 
   return {
-    refreshStatus,
+    /** A failed read keeps the previous value; the next call or prompt reads again. */
+    refreshStatus: () => readStatus().catch(() => {}),
 
     /** Prompts only a user who has never answered. A failed prompt leaves the call listen-only. */
     async requestOnce() {
       try {
-        if ((await refreshStatus()) === 'undetermined') {
+        if ((await readStatus()) === 'undetermined') {
           await showPrompt();
         }
       } catch {
@@ -42,7 +43,7 @@ export function createMicrophoneAccess({permissions, onChange}) {
 
     /** Prompts, or opens the system settings where the platform no longer prompts. */
     async request() {
-      const status = await refreshStatus();
+      const status = await readStatus();
       if (status === 'blocked') {
         await permissions.openSettings('microphone');
       } else if (ACCESS_BY_STATUS[status] !== 'granted') {

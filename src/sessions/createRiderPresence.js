@@ -2,12 +2,15 @@
 export const LOSS_GRACE_MS = 3000;
 const RETURN_WINDOW_MS = 30 * 60 * 1000;
 
-function getChannelRiderNames({users, channelId, ownSession}) {
-  const riders = [...users.values()].filter(
+function getChannelRiders({users, channelId, ownSession}) {
+  return [...users.values()].filter(
     user => user.channelId === channelId && user.session !== ownSession,
   );
-  return new Set(riders.map(user => user.name));
 }
+
+/** A rename keeps the session, and a new login keeps the name. */
+const isOnServer = (users, {session, name}) =>
+  users.has(session) || [...users.values()].some(user => user.name === name);
 
 /**
  * Compares the snapshots of one session, and calls `onEvent(type, name)` with
@@ -18,7 +21,7 @@ export function createRiderPresence({scheduler, onEvent}) {
   const cancelLossByName = new Map();
   const lossTimeMsByName = new Map();
   let previous = null;
-  let riderNames = new Set();
+  let previousRiders = [];
 
   function cancelPendingLosses() {
     cancelLossByName.forEach(cancelLoss => cancelLoss());
@@ -42,15 +45,13 @@ export function createRiderPresence({scheduler, onEvent}) {
     cancelLossByName.set(name, cancelLoss);
   }
 
-  function compareRiders(snapshot, currentNames) {
-    const isOnServer = name =>
-      [...snapshot.users.values()].some(user => user.name === name);
-    for (const name of riderNames) {
-      if (!currentNames.has(name) && !isOnServer(name)) {
-        scheduleLoss(name);
+  function compareRiders(users, riders) {
+    for (const rider of previousRiders) {
+      if (!isOnServer(users, rider)) {
+        scheduleLoss(rider.name);
       }
     }
-    for (const name of currentNames) {
+    for (const {name} of riders) {
       cancelLossByName.get(name)?.();
       cancelLossByName.delete(name);
       if (lossTimeMsByName.delete(name)) {
@@ -69,16 +70,16 @@ export function createRiderPresence({scheduler, onEvent}) {
       if (snapshot.users === previous?.users) {
         return;
       }
-      const currentNames = getChannelRiderNames(snapshot);
+      const riders = getChannelRiders(snapshot);
       removeExpiredLosses();
       if (snapshot.channelId === previous?.channelId) {
-        compareRiders(snapshot, currentNames);
+        compareRiders(snapshot.users, riders);
       } else {
         cancelPendingLosses();
-        currentNames.forEach(name => lossTimeMsByName.delete(name));
+        riders.forEach(({name}) => lossTimeMsByName.delete(name));
       }
       previous = snapshot;
-      riderNames = currentNames;
+      previousRiders = riders;
     },
     close: cancelPendingLosses,
   };
