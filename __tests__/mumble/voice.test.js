@@ -45,7 +45,8 @@ describe('UDP and the tunnel', () => {
   test('a slow first ping is replaced long before the next interval', async () => {
     controls.setSlow(null, true, 100);
     const {events} = await setup.connect();
-    expect(events.ping.at(-1)?.pingMs ?? Infinity).toBeGreaterThan(200);
+    await scheduler.advanceAsync(200);
+    expect(events.ping.at(-1).pingMs).toBeGreaterThan(200);
 
     controls.setSlow(null, false);
     await scheduler.advanceAsync(EARLY_PING_DELAY_MS + 100);
@@ -142,7 +143,7 @@ describe('loss', () => {
 
 describe('receiving', () => {
   test("applies a user's volume as gain", async () => {
-    client.transport.setUserPref('Ana', {volumePct: 150});
+    client.transport.setUserPref('Ana', {muted: false, volumePct: 150});
 
     await hearAna(20);
 
@@ -150,7 +151,7 @@ describe('receiving', () => {
   });
 
   test('a muted user is neither heard nor marked as speaking', async () => {
-    client.transport.setUserPref('Ana', {muted: true});
+    client.transport.setUserPref('Ana', {muted: true, volumePct: 100});
 
     await hearAna();
 

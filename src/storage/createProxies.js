@@ -1,12 +1,7 @@
 import {nanoid} from 'nanoid/non-secure';
 import CodedError from '../utils/CodedError';
 import {GLOBAL_PROXY_ID} from '../utils/schemas';
-import {
-  applyChanges,
-  getRecord,
-  omitRecord,
-  replaceRecord,
-} from './createCollection';
+import {applyChanges, getRecord, omitRecord, replaceRecord} from './records';
 import {createPasswords, getPasswordChanges} from './createPasswords';
 
 /** The `proxyId` of a server whose proxy may have been a discarded record. */

@@ -1,12 +1,7 @@
 import {nanoid} from 'nanoid/non-secure';
 import CodedError from '../utils/CodedError';
 import {MAX_SERVER_COUNT} from '../utils/schemas';
-import {
-  applyChanges,
-  getRecord,
-  omitRecord,
-  replaceRecord,
-} from './createCollection';
+import {applyChanges, getRecord, omitRecord, replaceRecord} from './records';
 import {
   createPasswords,
   getPasswordChanges,

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {applyChanges} from './createCollection';
+import {applyChanges} from './records';
 
 /** A table of one record, whose store holds the schema's defaults until it is written. */
 export function createSettings({table, enqueue}) {

@@ -1,6 +1,5 @@
-import {applyChanges} from './createCollection';
-
-const DEFAULT_USER_PREF = Object.freeze({muted: false, volumePct: 100});
+import DEFAULT_USER_PREF from '../utils/defaultUserPref';
+import {applyChanges} from './records';
 
 // Mumble user names are unique regardless of letter case.
 const findPref = (items, serverId, userName) =>

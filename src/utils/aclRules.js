@@ -1,7 +1,7 @@
+import {TOKEN_PREFIX} from '../mumble/admin/channelPassword';
 import {hasPermission, PERMISSIONS} from '../mumble/permissions';
 import CodedError from './CodedError';
-
-const TOKEN_PREFIX = '#';
+import compareNames from './compareNames';
 
 /** The built-in groups that the editor offers. */
 export const BUILT_IN_GROUPS = ['all', 'auth', 'in', 'out'];
@@ -91,9 +91,7 @@ export function getGroupMembers(group) {
   group.excludedMembers.forEach(user => membersById.delete(user.id));
   return [...membersById.values()]
     .map(user => ({...user, name: user.name ?? `#${user.id}`}))
-    .sort((first, second) =>
-      first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1,
-    );
+    .sort(compareNames);
 }
 
 /** Returns `name`, or throws `reservedGroupName` where a rule would read it as something else. */

@@ -3,8 +3,8 @@ import punycode from 'punycode/punycode.js';
 import CodedError from './CodedError';
 
 export const DEFAULT_PORT = 64738;
+export const MAX_PORT = 65535;
 
-const MAX_PORT = 65535;
 const MAX_HOST_LENGTH = 253;
 const HOST_NAME_PATTERN = /^[\w-]{1,63}(\.[\w-]{1,63})*\.?$/;
 // The Unicode blocks of letters, without those of punctuation, symbols and emoji.

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 const MAX_NAME_LENGTH = 100;
 const ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};

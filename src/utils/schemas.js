@@ -1,6 +1,6 @@
 import protobuf from 'protobufjs/minimal';
 import * as z from 'zod';
-import {DEFAULT_PORT, parseAddress} from './address';
+import {DEFAULT_PORT, MAX_PORT, parseAddress} from './address';
 
 export const MAX_SERVER_COUNT = 100;
 export const MAX_LABEL_LENGTH = 64;
@@ -40,7 +40,7 @@ const portSchema = z.preprocess(
   z
     .int('validation.port')
     .min(1, 'validation.port')
-    .max(65535, 'validation.port'),
+    .max(MAX_PORT, 'validation.port'),
 );
 
 const labelSchema = z

@@ -74,11 +74,10 @@ export default class FakeServer {
     this.bans = bans.map(ban => ({...ban, ...parseBanAddress(ban.address)}));
     this.registrations = [...riders, ...offlineRegistrations]
       .filter(({userId}) => userId !== undefined)
-      .map(({userId, name, hash, channelId}) => ({
+      .map(({userId, name, hash}) => ({
         userId,
         name,
         hash,
-        lastChannel: channelId,
         lastSeen: formatServerTime(),
       }));
 
@@ -166,9 +165,8 @@ export default class FakeServer {
 
   updateUser(user, changes, actor) {
     const previousChannelId = user.channelId;
-    const isMoving = changes.channelId !== undefined;
     Object.assign(user, changes);
-    if (isMoving) {
+    if (changes.channelId !== undefined) {
       user.suppress = !this.hasPermission(
         user,
         user.channelId,
@@ -179,7 +177,6 @@ export default class FakeServer {
       ...changes,
       session: user.session,
       actor: actor?.session,
-      suppress: isMoving ? user.suppress : undefined,
     });
     this.removeIfAbandoned(previousChannelId);
   }

@@ -37,7 +37,6 @@ function registerUser(connection, target) {
     userId,
     name: target.name,
     hash: target.hash,
-    lastChannel: target.channelId,
     lastSeen: formatServerTime(),
   });
   return userId;

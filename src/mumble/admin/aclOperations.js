@@ -4,7 +4,7 @@ import {decodeAcl, encodeAcl} from './aclModel';
 
 const serializeAcl = acl => JSON.stringify(encodeAcl(acl));
 
-export function createAclOperations({requests, server, runSerially}) {
+export function createAclOperations({requests, server, enqueue}) {
   async function getAcl(channelId) {
     server.requireChannel(channelId);
     return requests.request(
@@ -43,7 +43,7 @@ export function createAclOperations({requests, server, runSerially}) {
   const createOperation =
     change =>
     (channelId, ...args) =>
-      runSerially(() => changeAcl(channelId, acl => change(acl, ...args)));
+      enqueue(() => changeAcl(channelId, acl => change(acl, ...args)));
 
   return {
     getAcl,

@@ -16,7 +16,7 @@ function describeBan(entry) {
   };
 }
 
-export function createBanOperations({requests, runSerially}) {
+export function createBanOperations({requests, enqueue}) {
   function readBanList() {
     return requests.request(
       'BanList',
@@ -32,7 +32,7 @@ export function createBanOperations({requests, runSerially}) {
 
   /** A write replaces the whole list, so the change is applied to a fresh copy. Resolves with the new list. */
   function changeBans(getNewEntries) {
-    return runSerially(async () => {
+    return enqueue(async () => {
       const list = await readBanList();
       await requests.request('BanList', {
         ...list,

@@ -3,7 +3,7 @@
 
 import {hasPermission, PERMISSIONS} from '../permissions';
 
-const TOKEN_PREFIX = '#';
+export const TOKEN_PREFIX = '#';
 const PASSWORD_PERMISSIONS =
   PERMISSIONS.enter |
   PERMISSIONS.speak |

@@ -1,9 +1,10 @@
+import compareNames from '../../utils/compareNames';
 import {findReply} from '../control/RequestQueue';
 import {createDenialError, createNotFoundError, DENIAL_TYPES} from '../errors';
 import {parseServerTime} from './timestamps';
 
 export function createRegistrationOperations({requests}) {
-  /** Resolves with `[{id, name, lastSeenAt, lastChannelId}]`, sorted by name. */
+  /** Resolves with `[{id, name, lastSeenAt}]`, sorted by name. */
   async function getRegisteredUsers() {
     const {users = []} = await requests.request(
       'UserList',
@@ -11,13 +12,12 @@ export function createRegistrationOperations({requests}) {
       {getResult: replies => findReply(replies, 'UserList')},
     );
     return users
-      .map(({userId, name = '', lastSeen, lastChannel = null}) => ({
+      .map(({userId, name = '', lastSeen}) => ({
         id: userId,
         name,
         lastSeenAt: parseServerTime(lastSeen),
-        lastChannelId: lastChannel,
       }))
-      .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+      .sort(compareNames);
   }
 
   /** Resolves with the new list. */

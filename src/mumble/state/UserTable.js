@@ -14,7 +14,6 @@ const NEW_USER = {
   selfDeaf: false,
   serverMute: false,
   serverDeaf: false,
-  suppress: false,
 };
 
 /** The connected users by session. Each is in a channel that exists. */
@@ -47,7 +46,6 @@ export default class UserTable extends RecordTable {
       selfDeaf: message.selfDeaf ?? base.selfDeaf,
       serverMute: message.mute ?? base.serverMute,
       serverDeaf: message.deaf ?? base.serverDeaf,
-      suppress: message.suppress ?? base.suppress,
     });
   }
 

@@ -1,6 +1,5 @@
+import DEFAULT_USER_PREF from '../../utils/defaultUserPref';
 import SpeakingTracker from './SpeakingTracker';
-
-const DEFAULT_PREF = {muted: false, volumePct: 100};
 
 /** Applies the local mute and volume of each user to incoming voice. Names ignore letter case, as on the server. */
 export default class VoiceReceiver {
@@ -14,15 +13,13 @@ export default class VoiceReceiver {
   }
 
   setUserPref(userName, {muted, volumePct}) {
-    const previous = this.getUserPref(userName);
-    this.prefsByUserName.set(userName.toLowerCase(), {
-      muted: muted ?? previous.muted,
-      volumePct: volumePct ?? previous.volumePct,
-    });
+    this.prefsByUserName.set(userName.toLowerCase(), {muted, volumePct});
   }
 
   getUserPref(userName) {
-    return this.prefsByUserName.get(userName.toLowerCase()) ?? DEFAULT_PREF;
+    return (
+      this.prefsByUserName.get(userName.toLowerCase()) ?? DEFAULT_USER_PREF
+    );
   }
 
   handlePacket(packet) {

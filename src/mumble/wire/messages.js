@@ -48,7 +48,6 @@ const RegisteredUser = defineMessage({
   userId: [1, uint32],
   name: [2, string],
   lastSeen: [3, string],
-  lastChannel: [4, uint32],
 });
 
 /** The payload of a UDPTunnel frame is a voice packet, not protobuf. */
@@ -121,7 +120,6 @@ const MESSAGES = {
       channelId: [5, uint32],
       mute: [6, bool],
       deaf: [7, bool],
-      suppress: [8, bool],
       selfMute: [9, bool],
       selfDeaf: [10, bool],
       hash: [15, string],
