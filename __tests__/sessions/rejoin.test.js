@@ -42,7 +42,7 @@ test('a link that is opened during the rejoin is followed', async () => {
   expect(rider.getRideSession().channelId).toBe(CAFE_CHANNEL.id);
 });
 
-test('a link that dies during the rejoin is not announced as restored', async () => {
+test('a connection that ends during the rejoin is not announced as restored', async () => {
   const rider = await createIdleRider();
   await stallRejoin(rider);
 

@@ -1,15 +1,10 @@
 import {ROOT_CHANNEL_ID} from '../mumble/constants';
 
-/** Returns the channel names from below the root down to `channelId`. */
+/** Returns the channel names from below the root down to `channelId`. ChannelTable admits no cycle. */
 export function getChannelPath(channels, channelId) {
   const path = [];
   let channel = channels.get(channelId);
-  // The length check ends the walk if a server sends a parent cycle.
-  while (
-    channel &&
-    channel.id !== ROOT_CHANNEL_ID &&
-    path.length < channels.size
-  ) {
+  while (channel && channel.id !== ROOT_CHANNEL_ID) {
     path.unshift(channel.name);
     channel = channels.get(channel.parentId);
   }

@@ -50,12 +50,3 @@ export function getRouteKey(storage, server) {
   const {host, port, username} = server;
   return JSON.stringify([host, port, username, getProxyKey(storage, server)]);
 }
-
-/** Whether the app may send anything to `server` without a proxy. */
-export function allowsDirectTraffic(storage, server) {
-  try {
-    return !storage.proxies.getProxyFor(server)?.voiceViaProxy;
-  } catch {
-    return false;
-  }
-}

@@ -1,9 +1,9 @@
 import EventEmitter from 'eventemitter3';
 import {createStore} from 'zustand/vanilla';
-import {pingServer} from '../mumble/pingServer';
 import CodedError from '../utils/CodedError';
-import {allowsDirectTraffic, getRouteKey} from './connectOptions';
+import {getRouteKey} from './connectOptions';
 import {createAttemptBudget} from './createAttemptBudget';
+import {createSavedServerPing} from './createSavedServerPing';
 import {createSpeakers} from './createSpeakers';
 import {getSelection} from './selection';
 import Session from './Session';
@@ -24,9 +24,8 @@ export function createSessions({storage, services}) {
   }));
   const events = new EventEmitter();
   const sessions = new Map();
-  const pingedServerIds = new Set();
   const budget = createAttemptBudget(scheduler);
-  const speakers = createSpeakers({userPrefs: storage.userPrefs, events});
+  const speakers = createSpeakers(events);
   let selfState = {selfMute: false, selfDeaf: false};
   let chosenServerIds = [];
   let lastNetworkStatus = networkStatus.getStatus();
@@ -162,6 +161,7 @@ export function createSessions({storage, services}) {
     dismissNotice: serverId => sessions.get(serverId)?.update({notice: null}),
     setActiveServer: activeServerId => publish({activeServerId}),
     setTalkServers,
+    pingSavedServer: createSavedServerPing({storage, network, scheduler}),
     getAdmin: serverId => findTransport(serverId)?.admin ?? null,
     requestChannelDescription: (serverId, channelId) =>
       findTransport(serverId)?.requestChannelDescription(channelId),
@@ -187,33 +187,15 @@ export function createSessions({storage, services}) {
 
     async setUserPref(serverId, userName, changes) {
       await storage.userPrefs.setPref(serverId, userName, changes);
-      const session = sessions.get(serverId);
-      session
+      sessions
+        .get(serverId)
         ?.getLinkTransport()
         ?.setUserPref(userName, storage.userPrefs.getPref(serverId, userName));
-      session?.emit('userPrefChange');
     },
 
     async setTokens(serverId, tokens) {
       await storage.servers.setTokens(serverId, tokens);
       sessions.get(serverId)?.getLinkTransport()?.setTokens(tokens);
-    },
-
-    /** Resolves to `{pingMs, userCount, maxUserCount}`, or null without a reply or when direct traffic is not allowed. */
-    async pingSavedServer(serverId) {
-      const server = storage.servers.getById(serverId);
-      if (!server || !allowsDirectTraffic(storage, server)) {
-        return null;
-      }
-      const reply = await pingServer({network, scheduler}, server);
-      if (reply && !pingedServerIds.has(serverId)) {
-        pingedServerIds.add(serverId);
-        // `lastPingMs` is a cache for the next app start; a failed write is harmless.
-        storage.servers
-          .update(serverId, {lastPingMs: reply.pingMs})
-          .catch(() => {});
-      }
-      return reply;
     },
 
     setSelfState(state) {

@@ -6,7 +6,7 @@ import {getSpeakerKey} from './snapshot';
  * users who are speaking. `events` receives `voice` (speakerKey, packet) and
  * `speakerRemoved` (speakerKey).
  */
-export function createSpeakers({userPrefs, events}) {
+export function createSpeakers(events) {
   const store = createStore(() => ({}));
 
   function setSpeaking(speakerKey, isSpeaking) {
@@ -22,24 +22,13 @@ export function createSpeakers({userPrefs, events}) {
   function watchSession(session) {
     const {serverId} = session;
     const knownUserSessions = new Set();
-    const speakingUserSessions = new Set();
     let checkedUsers = null;
 
-    function publishSpeaking(userSession) {
-      const user = session.snapshot.users.get(userSession);
-      setSpeaking(
-        getSpeakerKey(serverId, userSession),
-        user !== undefined &&
-          speakingUserSessions.has(userSession) &&
-          !userPrefs.getPref(serverId, user.name).muted,
-      );
-    }
-
     function removeSpeaker(userSession) {
+      const speakerKey = getSpeakerKey(serverId, userSession);
       knownUserSessions.delete(userSession);
-      speakingUserSessions.delete(userSession);
-      publishSpeaking(userSession);
-      events.emit('speakerRemoved', getSpeakerKey(serverId, userSession));
+      setSpeaking(speakerKey, false);
+      events.emit('speakerRemoved', speakerKey);
     }
 
     session.on('voice', packet => {
@@ -49,11 +38,8 @@ export function createSpeakers({userPrefs, events}) {
     session.on('speaking', ({session: userSession, isSpeaking}) => {
       if (isSpeaking) {
         knownUserSessions.add(userSession);
-        speakingUserSessions.add(userSession);
-      } else {
-        speakingUserSessions.delete(userSession);
       }
-      publishSpeaking(userSession);
+      setSpeaking(getSpeakerKey(serverId, userSession), isSpeaking);
     });
     session.on('change', () => {
       const {users} = session.snapshot;
@@ -65,10 +51,6 @@ export function createSpeakers({userPrefs, events}) {
       }
     });
     session.on('linkClosed', () => knownUserSessions.forEach(removeSpeaker));
-
-    session.on('userPrefChange', () =>
-      speakingUserSessions.forEach(publishSpeaking),
-    );
   }
 
   return {store, watchSession};
