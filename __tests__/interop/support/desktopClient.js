@@ -9,7 +9,7 @@ import {
 import {waitUntil} from '../../support/waitUntil';
 import {startProcess} from './processes';
 
-export const DESKTOP_USERNAME = 'Desktop';
+const DESKTOP_USERNAME = 'Desktop';
 
 // No wizard, no contact with other hosts, and continuous transmission. "noisesupress" is its spelling.
 const CONFIGURATION = `[General]

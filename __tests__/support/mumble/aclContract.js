@@ -156,14 +156,20 @@ export function describeAclContract(startEnvironment) {
       });
     });
 
-    test('adds and removes a member', async () => {
+    test('adds a member', async () => {
       const {member} = await connectRegisteredRider();
 
       await changeAcl('addGroupMember', 'marshals', member.id);
-      const {members} = await readGroup('marshals');
+
+      expect((await readGroup('marshals')).members).toEqual([member]);
+    });
+
+    test('removes a member without excluding it', async () => {
+      const {member} = await connectRegisteredRider();
+      await changeAcl('addGroupMember', 'marshals', member.id);
+
       await changeAcl('removeGroupMember', 'marshals', member.id);
 
-      expect(members).toEqual([member]);
       expect(await readGroup('marshals')).toMatchObject({
         members: [],
         excludedMembers: [],

@@ -8,7 +8,7 @@ import {createNativeServices} from '../../../src/platform/native/createNativeSer
 import {waitUntil} from '../waitUntil';
 import TestClient from './TestClient';
 
-export const SERVER_PASSWORD = 'gate';
+const SERVER_PASSWORD = 'gate';
 export const WELCOME_TEXT = 'Grüß dich, <b>rider</b>';
 export const MAX_BANDWIDTH = 72000;
 

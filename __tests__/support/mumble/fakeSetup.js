@@ -1,15 +1,16 @@
 import {ALPINE_HOST, createFakeMumble} from '../../../dev/fakeMumble';
 import {createManualScheduler} from '../../../dev/standIns/manualScheduler';
 import {encodeMessage} from '../../../src/mumble/wire/messages';
+import {concatBytes} from '../../../src/utils/bytes';
 import TestClient from './TestClient';
 
 export const SUNDAY_RIDE_ID = 1;
 const ROUND_TRIPS_MS = 500;
 
 /** Fake servers on a manual clock. */
-export function createFakeSetup({scenarios} = {}) {
+export function createFakeSetup() {
   const scheduler = createManualScheduler();
-  const {network, controls, servers} = createFakeMumble({scheduler, scenarios});
+  const {network, controls, servers} = createFakeMumble({scheduler});
 
   function startClient({
     host = ALPINE_HOST,
@@ -92,11 +93,7 @@ export async function openScriptedConnection(
 
   /** Delivers `[name, message]` pairs as one read. */
   const receive = (...messages) =>
-    callbacks.onData(
-      Uint8Array.from(
-        Buffer.concat(messages.map(pair => encodeMessage(...pair))),
-      ),
-    );
+    callbacks.onData(concatBytes(messages.map(pair => encodeMessage(...pair))));
   return {client, scheduler, callbacks, receive};
 }
 
