@@ -3,10 +3,8 @@ import {
   HID_KEY,
   MEDIA_BUTTON,
 } from '../../dev/standIns/fakeRemoteInput';
-import {
-  BLE_SETTLE_MS,
-  LEARNING_TIMEOUT_MS,
-} from '../../src/ride/remotes/createRemoteLearning';
+import {BLE_SETTLE_MS} from '../../src/ride/remotes/createBleLink';
+import {LEARNING_TIMEOUT_MS} from '../../src/ride/remotes/createRemoteLearning';
 import {createTestRide} from '../support/createTestRide';
 
 const HOLD_TO_TALK = {style: 'hold', action: 'talk'};

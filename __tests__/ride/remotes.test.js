@@ -211,6 +211,22 @@ describe('a BLE button', () => {
     expect(remoteInput.isBleConnected()).toBe(true);
   });
 
+  test('does not latch the key with the value that it reports on reconnecting', async () => {
+    const {remoteInput, advance, isKeyed} = await joinWithBinding({
+      ...BLE_BINDING,
+      style: 'toggle',
+      hasRelease: false,
+    });
+    remoteInput.setBleInRange(false);
+    remoteInput.setBleInRange(true);
+    await advance(BLE_RETRY_DELAY_MS);
+    expect(remoteInput.isBleConnected()).toBe(true);
+
+    remoteInput.sendBleValue('01');
+
+    expect(isKeyed()).toBe(false);
+  });
+
   test('is disconnected when the call ends', async () => {
     const {remoteInput, sessions} = await joinWithBinding(BLE_BINDING);
 

@@ -1,4 +1,6 @@
 export const BLE_RETRY_DELAY_MS = 3000;
+/** BLE devices report their current values on subscription, which is no press. */
+export const BLE_SETTLE_MS = 500;
 
 /** Keeps one BLE device connected until `close`. `onConnectionChange` receives true or false. */
 export function createBleLink({
@@ -10,8 +12,16 @@ export function createBleLink({
 }) {
   let isClosed = false;
   let cancelCurrentStep = null;
+  let settledAtMs = Infinity;
+
+  function handleValue(value) {
+    if (!isClosed && scheduler.getTimeMs() >= settledAtMs) {
+      onValue(value);
+    }
+  }
 
   function handleDisconnect() {
+    settledAtMs = Infinity;
     if (!isClosed) {
       cancelCurrentStep = scheduler.setTimeout(connect, BLE_RETRY_DELAY_MS);
       onConnectionChange(false);
@@ -22,7 +32,7 @@ export function createBleLink({
     let disconnect;
     try {
       disconnect = await remoteInput.connectBle(deviceId, {
-        onValue: value => !isClosed && onValue(value),
+        onValue: handleValue,
         onDisconnect: handleDisconnect,
       });
     } catch {
@@ -34,6 +44,7 @@ export function createBleLink({
       return;
     }
     cancelCurrentStep = disconnect;
+    settledAtMs = scheduler.getTimeMs() + BLE_SETTLE_MS;
     onConnectionChange(true);
   }
 

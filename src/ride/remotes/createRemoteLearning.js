@@ -3,11 +3,11 @@ import {addListeners} from '../subscriptions';
 import {createBleLink} from './createBleLink';
 import {isSameSignal} from './signals';
 
+export {BLE_SETTLE_MS} from './createBleLink';
+
 export const LEARNING_TIMEOUT_MS = 15000;
 /** Some remotes send down and up together however long the button is held; a release this early does not count. */
 const MIN_HOLD_MS = 80;
-/** BLE devices report their current values on subscription, which is no press. */
-export const BLE_SETTLE_MS = 500;
 const BATTERY_LEVEL_CHARACTERISTIC = /^(0000)?2a19/i;
 
 const IDLE_STATE = {
@@ -147,19 +147,13 @@ export function createRemoteLearning({
 
   function listenToBleDevice(device) {
     startListening({bleDevice: device});
-    let settledAtMs = Infinity;
     const link = createBleLink({
       remoteInput,
       scheduler,
       deviceId: device.id,
-      onValue: value =>
-        scheduler.getTimeMs() >= settledAtMs && handleBleValue(device, value),
-      onConnectionChange(isBleConnected) {
-        settledAtMs = isBleConnected
-          ? scheduler.getTimeMs() + BLE_SETTLE_MS
-          : Infinity;
-        store.setState({isBleConnected, isPressed: false});
-      },
+      onValue: value => handleBleValue(device, value),
+      onConnectionChange: isBleConnected =>
+        store.setState({isBleConnected, isPressed: false}),
     });
     cleanups.push(link.close);
   }
