@@ -74,6 +74,20 @@ test('audio resumes when the end of an interruption is never reported', async ()
   expect(getEngineState()).toMatchObject(RUNNING);
 });
 
+test('a second phone call that begins during the resumption keeps audio paused', async () => {
+  const {audioSession, ride, advance} = await joinAndTakePhoneCall();
+  const {getRoutes} = audioSession;
+  jest.spyOn(audioSession, 'getRoutes').mockImplementationOnce(() => {
+    audioSession.startPhoneCall();
+    return getRoutes();
+  });
+
+  audioSession.endPhoneCall();
+  await advance(SETTLE_MS);
+
+  expect(ride.routes.store.getState().isInterrupted).toBe(true);
+});
+
 test('audio does not resume after an interruption that outlasted the call', async () => {
   const {audioSession, sessions, advance, getEngineState} =
     await joinAndTakePhoneCall();

@@ -19,6 +19,7 @@ export function createAudioFocus({
   let demand = null;
   let activeMixing = null;
   let cancelRecovery = null;
+  let interruptionCount = 0;
 
   const isInterrupted = () => routes.store.getState().isInterrupted;
 
@@ -49,6 +50,7 @@ export function createAudioFocus({
   }
 
   function beginInterruption() {
+    interruptionCount++;
     routes.store.setState({isInterrupted: true});
     routes.handleSessionDeactivated();
     engine.setSuspended(true);
@@ -58,6 +60,7 @@ export function createAudioFocus({
     if (!isInterrupted()) {
       return;
     }
+    const initialCount = interruptionCount;
     try {
       if (demand) {
         await synchronizeSession();
@@ -66,8 +69,11 @@ export function createAudioFocus({
       // The interrupting app still holds the session; the recovery interval tries again.
       return;
     }
-    routes.store.setState({isInterrupted: false});
-    engine.setSuspended(false);
+    // Another interruption may have begun during the activation.
+    if (interruptionCount === initialCount) {
+      routes.store.setState({isInterrupted: false});
+      engine.setSuspended(false);
+    }
   }
 
   function updateRecoveryTimer() {
