@@ -1,3 +1,4 @@
+import {ALPINE_HOST} from '../../dev/fakeMumble';
 import {createTestRide} from '../support/createTestRide';
 
 async function joinWithOpenMicrophone(options) {
@@ -35,6 +36,16 @@ describe('with an open microphone', () => {
 
     expect(getEngineState().isTransmitting).toBe(true);
     expect(cues).toEqual(['unkey', 'key']);
+  });
+
+  test('unmuting while no server can hear plays the blocked cue, not the key cue', async () => {
+    const {tapRemote, controls, cues} = await joinWithOpenMicrophone();
+    controls.setServerMute(ALPINE_HOST, true);
+    await tapRemote();
+
+    await tapRemote();
+
+    expect(cues.at(-1)).toBe('blocked');
   });
 
   test('the overlay button mutes', async () => {

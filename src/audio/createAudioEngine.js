@@ -241,6 +241,7 @@ export function createAudioEngine({
       await chain.close();
     },
 
+    isTransmitAllowed: transmitter.isAllowed,
     pressKey: transmitter.pressKey,
     releaseKey: transmitter.releaseKey,
     releaseAllKeys: transmitter.releaseAllKeys,

@@ -4,6 +4,13 @@ import {isSelfMuted} from '../utils/talkPresentation';
 export function createTalkKey({engine, call, audioSettings}) {
   const toggleMute = () => call.setMuted(!isSelfMuted(call.store.getState()));
 
+  function getMuteCueName() {
+    if (isSelfMuted(call.store.getState())) {
+      return 'unkey';
+    }
+    return engine.isTransmitAllowed() ? 'key' : 'blocked';
+  }
+
   /**
    * An open microphone transmits regardless of the key, so there a press mutes or
    * unmutes instead. Otherwise the unkey cue would play while the rider stays on air.
@@ -11,7 +18,7 @@ export function createTalkKey({engine, call, audioSettings}) {
   function press(source, style = audioSettings.store.getState().pttStyle) {
     if (audioSettings.store.getState().mode === 'open') {
       toggleMute();
-      engine.playCue(isSelfMuted(call.store.getState()) ? 'unkey' : 'key');
+      engine.playCue(getMuteCueName());
     } else {
       engine.pressKey(source, style);
     }

@@ -3,7 +3,7 @@ import KeyState from './KeyState';
 import Packetizer from './Packetizer';
 
 // People release the key on the last syllable, and a headset delivers it later still.
-export const RELEASE_TAIL_MS = 200;
+const RELEASE_TAIL_MS = 200;
 export const OPEN_KEY_REMINDER_MS = 60000;
 
 /**
@@ -104,6 +104,7 @@ export function createTransmitter({codec, store, onPacket, playCue}) {
     },
 
     endTransmission,
+    isAllowed: () => isAllowed,
     releaseKey: source => key.release(source),
     releaseAllKeys: () => key.releaseAll(),
     setLinkQuality: linkQuality => packetizer.setLinkQuality(linkQuality),
