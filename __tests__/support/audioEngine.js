@@ -76,6 +76,7 @@ export async function createTestEngine({
   settings,
   scheduler = createManualScheduler(),
   isInCall = true,
+  loadDenoiser = async () => createFakeDenoiser(),
 }) {
   const packets = [];
   const cues = [];
@@ -90,7 +91,7 @@ export async function createTestEngine({
     audioDevice,
     codec,
     scheduler,
-    loadDenoiser: async () => createFakeDenoiser(),
+    loadDenoiser,
   });
   engine.configure({...SETTINGS, ...settings});
   engine.on('packet', packet => packets.push(packet));

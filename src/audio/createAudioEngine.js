@@ -116,9 +116,9 @@ export function createAudioEngine({
     if (!devices.isNeeded('capture')) {
       transmitter.releaseAllKeys();
     }
-    if (!devices.isHeld('playback')) {
+    if (!devices.isHeld('incomingVoice')) {
       player.removeAllSpeakers();
-      player.clearHistory();
+      player.discardReplay();
     }
   }
 
@@ -135,6 +135,9 @@ export function createAudioEngine({
       chain.reset();
       transmitter.endTransmission();
       player.setNoiseDb(-Infinity);
+    }
+    if (previous.isPlaying && !state.isPlaying) {
+      player.resetNoiseBoost();
     }
     updatePermission();
   }
@@ -207,7 +210,7 @@ export function createAudioEngine({
     },
 
     receiveVoice(speakerKey, packet) {
-      if (!isDeafened && devices.isNeeded('playback')) {
+      if (!isDeafened && devices.isNeeded('incomingVoice')) {
         player.receiveVoice(speakerKey, packet);
       }
     },

@@ -167,8 +167,9 @@ export function createDeviceManager({
   }
 
   return {
-    acquire({capture = false, playback = true} = {}) {
-      const hold = {capture, playback};
+    /** Returns the release function. A hold for local sounds only passes `incomingVoice` false. */
+    acquire({capture = false, playback = true, incomingVoice = playback} = {}) {
+      const hold = {capture, playback, incomingVoice};
       holds.add(hold);
       handleDemandChange();
       return () => {

@@ -46,7 +46,7 @@ export function createSoundCheck({codec, store, acquire, playClip}) {
       stop();
       remainingMs = SOUND_CHECK_MS;
       store.setState({soundCheck: 'recording', wasSoundCheckSilent: false});
-      releaseDevices = acquire({capture: true});
+      releaseDevices = acquire({capture: true, incomingVoice: false});
     },
 
     pushBlock(block, isOpen) {

@@ -19,7 +19,7 @@ export function createPlayer({codec, scheduler, store, acquire}) {
 
   function holdDevice() {
     remainingFlushBlocks = FLUSH_BLOCKS;
-    releaseDevice ??= acquire({capture: false});
+    releaseDevice ??= acquire({incomingVoice: false});
   }
 
   function dropHold() {
@@ -50,6 +50,10 @@ export function createPlayer({codec, scheduler, store, acquire}) {
       mixer.noiseDb = noiseDb;
     },
 
+    resetNoiseBoost() {
+      mixer.boostDb = 0;
+    },
+
     playCue(name) {
       mixer.cues.enqueue(name);
       holdDevice();
@@ -57,7 +61,10 @@ export function createPlayer({codec, scheduler, store, acquire}) {
 
     receiveVoice(speakerKey, packet) {
       mixer.pushPacket(speakerKey, packet);
-      history.add(speakerKey, packet, scheduler.getTimeMs());
+      // A rider at 0 % volume is not heard, and must not displace one who was.
+      if (packet.gain !== 0) {
+        history.add(speakerKey, packet, scheduler.getTimeMs());
+      }
       if (!store.getState().canReplay && history.latest) {
         store.setState({canReplay: true});
       }
@@ -72,7 +79,8 @@ export function createPlayer({codec, scheduler, store, acquire}) {
       });
     },
 
-    clearHistory() {
+    discardReplay() {
+      stopReplay();
       history.clear();
       store.setState({canReplay: false});
     },
