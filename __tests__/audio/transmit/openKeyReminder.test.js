@@ -1,41 +1,45 @@
-import {createStore} from 'zustand/vanilla';
-import {
-  OPEN_KEY_REMINDER_MS,
-  createTransmitter,
-} from '../../../src/audio/transmit/createTransmitter';
+import {createWasmCodec} from '../../../dev/standIns/wasmCodec';
+import {OPEN_KEY_REMINDER_MS} from '../../../src/audio/transmit/createTransmitter';
+import {createTestEngine, createTone} from '../../support/audioEngine';
 
-function createKeyedTransmitter({style = 'toggle', isOn = true} = {}) {
-  const playCue = jest.fn();
-  const store = createStore(() => ({isKeyed: false}));
-  const transmitter = createTransmitter({store, playCue});
-  transmitter.configure({mode: 'ptt', openKeyReminderOn: isOn});
-  transmitter.setAllowed(true);
-  transmitter.pressKey('remote', style);
-  return {transmitter, playCue};
+let codec;
+beforeAll(async () => {
+  codec = await createWasmCodec();
+});
+
+async function createKeyedCall({style = 'toggle', ...settings} = {}) {
+  const call = await createTestEngine({codec, settings});
+  call.engine.pressKey('remote', style);
+  return call;
 }
 
-test('reminds after 60 s latched without speech', () => {
-  const {transmitter, playCue} = createKeyedTransmitter();
+test('reminds after 60 s latched without speech', async () => {
+  const {listen, cues} = await createKeyedCall();
+  await listen(OPEN_KEY_REMINDER_MS - 1000);
+  expect(cues).toEqual([]);
 
-  transmitter.trackSpeech(false, OPEN_KEY_REMINDER_MS);
+  await listen(1000);
 
-  expect(playCue).toHaveBeenLastCalledWith('openKey');
+  expect(cues).toEqual(['openKey']);
 });
 
-test('restarts the 60 s on speech', () => {
-  const {transmitter, playCue} = createKeyedTransmitter();
+test('restarts the 60 s on speech', async () => {
+  const {speak, listen, cues} = await createKeyedCall();
+  await listen(OPEN_KEY_REMINDER_MS - 1000);
 
-  transmitter.trackSpeech(false, OPEN_KEY_REMINDER_MS - 100);
-  transmitter.trackSpeech(true, 100);
-  transmitter.trackSpeech(false, OPEN_KEY_REMINDER_MS - 100);
+  speak(createTone(0.5));
+  await listen(5000);
 
-  expect(playCue).not.toHaveBeenCalledWith('openKey');
+  expect(cues).toEqual([]);
 });
 
-test.each([{style: 'hold'}, {isOn: false}])('stays quiet with %j', options => {
-  const {transmitter, playCue} = createKeyedTransmitter(options);
+test.each([{style: 'hold'}, {openKeyReminderOn: false}])(
+  'stays quiet with %j',
+  async options => {
+    const {listen, cues} = await createKeyedCall(options);
 
-  transmitter.trackSpeech(false, OPEN_KEY_REMINDER_MS);
+    await listen(OPEN_KEY_REMINDER_MS + 1000);
 
-  expect(playCue).not.toHaveBeenCalledWith('openKey');
-});
+    expect(cues).toEqual([]);
+  },
+);
