@@ -67,6 +67,7 @@ export async function runChain(samples, {loadDenoiser, ...settings}) {
   };
 }
 
+/** A long file has more blocks than concatenateSignals can take as arguments. */
 function joinBlocks(blocks) {
   const joined = new Float32Array(blocks.length * BLOCK_SIZE);
   blocks.forEach((block, index) => joined.set(block, index * BLOCK_SIZE));

@@ -1,23 +1,14 @@
 import {parseArgs} from 'node:util';
-import {PROFILE_NAMES} from '../../src/audio/capture/profiles';
 import {parseAddress} from '../../src/utils/address';
 import {parseLink} from '../../src/utils/links';
+import {PROFILE_CHOICES, parseChoice} from './choices';
 
-const MODES = ['ptt', 'vad', 'open'];
-const PROFILES = [...PROFILE_NAMES, 'auto'];
+const MODE_CHOICES = ['ptt', 'vad', 'open'];
 const DEFAULT_PROXY_PORTS = {http: 80, socks5: 1080};
 const DEFAULT_USERNAME = 'headless';
 // The output stays in memory until the end.
 const MAX_DURATION_S = 3600;
-const USAGE = `Usage: npm run headless -- mumble://user@host:port/channel --duration-seconds S [--input IN.wav] [--output OUT.wav] [--mode ${MODES.join('|')}] [--profile ${PROFILES.join('|')}] [--proxy socks5://user:password@host:port]`;
-
-function parseChoice(name, text, choices) {
-  const choice = text.trim().toLowerCase();
-  if (!choices.includes(choice)) {
-    throw new Error(`--${name} "${text}" is not one of ${choices.join(', ')}`);
-  }
-  return choice;
-}
+const USAGE = `Usage: npm run headless -- mumble://user@host:port/channel --duration-seconds S [--input IN.wav] [--output OUT.wav] [--mode ${MODE_CHOICES.join('|')}] [--profile ${PROFILE_CHOICES.join('|')}] [--proxy socks5://user:password@host:port]`;
 
 function parseProxy(text) {
   const url = URL.canParse(text) ? new URL(text) : null;
@@ -69,8 +60,8 @@ export function parseHeadlessOptions(args) {
     outputPath: values.output,
     durationS,
     audioSettings: {
-      mode: parseChoice('mode', values.mode, MODES),
-      profile: parseChoice('profile', values.profile, PROFILES),
+      mode: parseChoice('mode', values.mode, MODE_CHOICES),
+      profile: parseChoice('profile', values.profile, PROFILE_CHOICES),
     },
   };
 }

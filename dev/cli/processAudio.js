@@ -1,12 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {PROFILE_NAMES} from '../../src/audio/capture/profiles';
 import {runChain} from '../audio/runChain';
 import {readWav, writeWav} from '../audio/wavFiles';
 import {loadNodeDenoiser} from '../denoiser/nodeDenoiser';
+import {PROFILE_CHOICES, parseChoice} from './choices';
 
-const PROFILE_CHOICES = [...PROFILE_NAMES, 'auto'];
 const USAGE = `Usage: npm run process-audio -- --input-directory A --output-directory B [--profile ${PROFILE_CHOICES.join('|')}]`;
 
 function parseArguments() {
@@ -28,16 +27,10 @@ function parseOptions() {
   if (!values['input-directory'] || !values['output-directory']) {
     throw new Error(USAGE);
   }
-  const profile = values.profile.trim().toLowerCase();
-  if (!PROFILE_CHOICES.includes(profile)) {
-    throw new Error(
-      `--profile "${values.profile}" is not one of ${PROFILE_CHOICES.join(', ')}`,
-    );
-  }
   return {
     inputDirectory: values['input-directory'],
     outputDirectory: values['output-directory'],
-    profile,
+    profile: parseChoice('profile', values.profile, PROFILE_CHOICES),
   };
 }
 

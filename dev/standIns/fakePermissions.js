@@ -1,11 +1,5 @@
-const PERMISSION_NAMES = [
-  'microphone',
-  'camera',
-  'notifications',
-  'bluetooth',
-  'overlay',
-  'backgroundAudio',
-];
+import {PERMISSION_NAMES} from '../../src/ride/createPermissions';
+
 const ANDROID_ONLY_NAMES = ['notifications', 'overlay', 'backgroundAudio'];
 
 /** Permissions of a fresh install, whose user accepts every prompt unless `setAnswer` says otherwise. */

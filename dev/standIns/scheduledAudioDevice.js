@@ -17,7 +17,6 @@ export function createScheduledAudioDevice({
 }) {
   const input = new Float32Array(BLOCK_SIZE);
   let queue = [];
-  let underrunCount = 0;
   let stopCaptureClock = null;
   let stopPlaybackClock = null;
 
@@ -55,7 +54,6 @@ export function createScheduledAudioDevice({
     async startPlayback(onBlockPlayed) {
       stopPlaybackClock = startClock(startTimesMs => {
         const playedCount = Math.min(queue.length, startTimesMs.length);
-        underrunCount += startTimesMs.length - playedCount;
         startTimesMs.forEach(timeMs =>
           writeOutput(queue.shift() ?? SILENCE, timeMs),
         );
@@ -72,6 +70,5 @@ export function createScheduledAudioDevice({
 
     enqueuePlayback: block => queue.push(block.slice()),
     getQueuedBlockCount: () => queue.length,
-    getUnderrunCount: () => underrunCount,
   };
 }

@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 import {createStore} from 'zustand/vanilla';
 import {createCaptureChain} from './capture/captureChain';
-import {BLOCK_MS, BLOCK_SIZE, SAMPLES_PER_MS} from './constants';
+import {BLOCK_MS, SAMPLES_PER_MS} from './constants';
 import {createDeviceManager} from './createDeviceManager';
 import {createSoundCheck} from './createSoundCheck';
 import {createPlayer} from './playback/createPlayer';
@@ -81,8 +81,7 @@ export function createAudioEngine({
   const getCaptureDelayMs = () => chain.getDelaySampleCount() / SAMPLES_PER_MS;
 
   function handleCaptureBlock(block) {
-    // A device may flush a shorter block when it stops.
-    if (block.length === BLOCK_SIZE && store.getState().isCapturing) {
+    if (store.getState().isCapturing) {
       engine.emit('captureBlock', block);
       chain.pushBlock(block);
     }

@@ -6,7 +6,7 @@ import {
 } from '../../../src/audio/capture/AutomaticGain';
 import {measurePower} from '../../../src/audio/capture/decibels';
 import {BLOCK_SIZE} from '../../../src/audio/constants';
-import {measureLevelDb} from './chainHarness';
+import {measureLevelDb} from '../../support/audioEngine';
 
 /** Returns the last output block. */
 function feedTone(

@@ -1,7 +1,7 @@
 import {generateTone, splitBlocks} from '../../../dev/audio/synthesis';
 import {HighPassFilter} from '../../../src/audio/capture/HighPassFilter';
 import {BLOCK_SIZE} from '../../../src/audio/constants';
-import {measureLevelDb} from './chainHarness';
+import {measureLevelDb} from '../../support/audioEngine';
 
 function filterSamples(samples) {
   const filter = new HighPassFilter();

@@ -5,6 +5,7 @@ import {
 } from '../../../dev/audio/synthesis';
 import {LookAhead} from '../../../src/audio/capture/LookAhead';
 import {SAMPLES_PER_MS} from '../../../src/audio/constants';
+import {measureFrequencyHz} from '../../support/audioEngine';
 
 const tone = generateTone({durationS: 2, levelDb: -20, frequencyHz: 210});
 const blocks = splitBlocks(tone);
@@ -41,14 +42,11 @@ test('preserves pitch while draining', () => {
   const lookAhead = new LookAhead();
   feedBlocks(lookAhead, blocks.slice(0, 100), false);
 
-  const second = concatenateSignals(
+  const output = concatenateSignals(
     ...feedBlocks(lookAhead, blocks.slice(100), true),
   );
 
-  const risingEdges = second.filter(
-    (sample, index) => sample >= 0 && second[index - 1] < 0,
-  );
-  expect(Math.abs(risingEdges.length - 210)).toBeLessThanOrEqual(1);
+  expect(Math.abs(measureFrequencyHz(output) - 210)).toBeLessThanOrEqual(1);
 });
 
 test('has the full 240 ms again as soon as it closes', () => {

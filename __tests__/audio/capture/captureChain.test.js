@@ -6,7 +6,8 @@ import {
 import {createFakeDenoiser} from '../../../dev/denoiser/fakeDenoiser';
 import {createCaptureChain} from '../../../src/audio/capture/captureChain';
 import {BLOCK_SIZE, SAMPLES_PER_MS} from '../../../src/audio/constants';
-import {createTestChain, measureLevelDb} from './chainHarness';
+import {measureLevelDb} from '../../support/audioEngine';
+import {createTestChain} from './chainHarness';
 
 const tone = generateTone({durationS: 0.2, levelDb: -22, frequencyHz: 700});
 const toneBlocks = splitBlocks(tone);

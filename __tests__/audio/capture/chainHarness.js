@@ -1,9 +1,6 @@
 import {splitBlocks} from '../../../dev/audio/synthesis';
 import {createFakeDenoiser} from '../../../dev/denoiser/fakeDenoiser';
 import {createCaptureChain} from '../../../src/audio/capture/captureChain';
-import {measurePower, powerToDb} from '../../../src/audio/capture/decibels';
-
-export const measureLevelDb = samples => powerToDb(measurePower(samples));
 
 /** Returns a chain whose model has loaded, with its outputs and statuses recorded. */
 export async function createTestChain({

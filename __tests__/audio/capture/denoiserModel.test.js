@@ -10,7 +10,7 @@ import {
 } from '../../../dev/audio/synthesis';
 import {loadNodeDenoiser} from '../../../dev/denoiser/nodeDenoiser';
 import {PROFILE_NAMES} from '../../../src/audio/capture/profiles';
-import {measureLevelDb} from './chainHarness';
+import {measureLevelDb} from '../../support/audioEngine';
 
 const speech = concatenateSignals(generateSilence(0.5), readSpeechFixture());
 

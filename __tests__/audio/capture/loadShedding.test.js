@@ -5,7 +5,8 @@ import {
 } from '../../../dev/audio/synthesis';
 import {createFakeDenoiser} from '../../../dev/denoiser/fakeDenoiser';
 import {loadNodeDenoiser} from '../../../dev/denoiser/nodeDenoiser';
-import {createTestChain, measureLevelDb} from './chainHarness';
+import {measureLevelDb} from '../../support/audioEngine';
+import {createTestChain} from './chainHarness';
 
 function createChainWithInferenceTime(inferenceMs) {
   const model = createFakeDenoiser();

@@ -110,7 +110,7 @@ export async function openOggOpusReader({
   let upperBound = size;
   while (position < upperBound) {
     const middle = Math.floor((position + upperBound) / 2);
-    const page = findPage(await readAt(middle), 0);
+    const page = findPage(await readAt(middle));
     if (page && page.granule <= startSample) {
       position = middle + page.end;
       pageStartSample = page.granule;
@@ -124,7 +124,7 @@ export async function openOggOpusReader({
     startSample: pageStartSample,
 
     async readFrames() {
-      const page = position < size && findPage(await readAt(position), 0);
+      const page = position < size && findPage(await readAt(position));
       if (!page) {
         return [];
       }

@@ -1,4 +1,5 @@
 // Ogg pages (RFC 3533) in which no packet continues from another page.
+import {createDataView} from '../../utils/bytes';
 
 export const FIRST_PAGE_FLAG = 2;
 export const LAST_PAGE_FLAG = 4;
@@ -75,14 +76,14 @@ function decodePage(bytes, view, start) {
     computeCrc(bytes.subarray(start, end)) ===
       view.getInt32(start + CRC_OFFSET, true);
   return isIntact
-    ? {packets, granule: view.getUint32(start + 6, true), start, end}
+    ? {packets, granule: view.getUint32(start + 6, true), end}
     : null;
 }
 
-/** Returns the first intact page at or after `offset`, as `{packets, granule, start, end}`, or null. */
-export function findPage(bytes, offset) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  for (let start = offset; start + HEADER_BYTES <= bytes.length; start++) {
+/** Returns the first intact page in `bytes` as `{packets, granule, end}`, or null. */
+export function findPage(bytes) {
+  const view = createDataView(bytes);
+  for (let start = 0; start + HEADER_BYTES <= bytes.length; start++) {
     const page =
       view.getUint32(start) === CAPTURE_PATTERN &&
       decodePage(bytes, view, start);
