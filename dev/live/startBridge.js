@@ -74,7 +74,7 @@ function createMethods({network, certificates}) {
   );
 }
 
-function serve(webSocket, methods) {
+function serveConnection(webSocket, methods) {
   const peer = createPeer(webSocket);
   webSocket.on('error', () => webSocket.terminate());
   webSocket.once('message', async request => {
@@ -102,7 +102,7 @@ export async function startBridge({allowedOrigin}) {
     port: 0,
     verifyClient: ({origin}) => origin === expectedOrigin,
   });
-  server.on('connection', webSocket => serve(webSocket, methods));
+  server.on('connection', webSocket => serveConnection(webSocket, methods));
   await once(server, 'listening');
 
   return {

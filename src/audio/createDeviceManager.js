@@ -18,7 +18,7 @@ export function createDeviceManager({
   onDemandChange,
   onFailure,
 }) {
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   const holds = new Set();
   const streams = {
     playback: {
@@ -34,7 +34,7 @@ export function createDeviceManager({
       stop: () => audioDevice.stopCapture(),
     },
   };
-  const names = Object.keys(streams);
+  const streamNames = Object.keys(streams);
   const progressedNames = new Set();
   let guard = {};
   /** What `guard.beforeStart` last prepared, or null after `guard.afterStop`. */
@@ -88,9 +88,9 @@ export function createDeviceManager({
     }
   }
 
-  async function reconcile(restartedNames) {
+  async function reconcileStreams(restartedNames) {
     let deviceError = null;
-    async function attempt(code, action) {
+    async function runStep(code, action) {
       try {
         await action();
       } catch (error) {
@@ -98,25 +98,25 @@ export function createDeviceManager({
       }
     }
 
-    for (const name of names) {
+    for (const name of streamNames) {
       if (
         isRunning(name) &&
         (!isNeeded(name) || restartedNames.includes(name))
       ) {
-        await attempt(streams[name].errorCode, () => stopStream(name));
+        await runStep(streams[name].errorCode, () => stopStream(name));
       }
     }
-    for (const name of names) {
-      await attempt(streams[name].errorCode, async () => {
+    for (const name of streamNames) {
+      await runStep(streams[name].errorCode, async () => {
         if (isNeeded(name) && !isRunning(name)) {
           await prepareSession();
           await startStream(name);
         }
       });
     }
-    if (session && holds.size === 0 && !names.some(isRunning)) {
+    if (session && holds.size === 0 && !streamNames.some(isRunning)) {
       session = null;
-      await attempt('sessionFailed', () => guard.afterStop?.());
+      await runStep('sessionFailed', () => guard.afterStop?.());
     }
     if (deviceError?.code !== store.getState().deviceError?.code) {
       store.setState({deviceError});
@@ -128,9 +128,9 @@ export function createDeviceManager({
 
   function requestTransition(restartedNames = []) {
     pendingCount++;
-    return enqueue(async () => {
+    return enqueueTask(async () => {
       try {
-        await reconcile(restartedNames);
+        await reconcileStreams(restartedNames);
       } finally {
         pendingCount--;
         armWatchdog();
@@ -142,7 +142,7 @@ export function createDeviceManager({
     if (pendingCount > 0) {
       return;
     }
-    const failedNames = names.filter(
+    const failedNames = streamNames.filter(
       name => isNeeded(name) && !(isRunning(name) && progressedNames.has(name)),
     );
     progressedNames.clear();
@@ -156,7 +156,7 @@ export function createDeviceManager({
   /** A timeout, not an interval: two checks in a row after a stall would see no progress. */
   function armWatchdog() {
     cancelWatchdog?.();
-    cancelWatchdog = names.some(isNeeded)
+    cancelWatchdog = streamNames.some(isNeeded)
       ? scheduler.setTimeout(checkStreams, WATCHDOG_INTERVAL_MS)
       : null;
   }
@@ -197,7 +197,7 @@ export function createDeviceManager({
       await requestTransition();
     },
 
-    restart: () => requestTransition(names),
+    restart: () => requestTransition(streamNames),
     isHeld,
     isNeeded,
     isSuspended: () => isSuspended,

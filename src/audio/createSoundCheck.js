@@ -15,7 +15,7 @@ export function createSoundCheck({codec, store, acquire, playClip}) {
   let releaseDevices = null;
   let stopClip = null;
 
-  function finish(wasSoundCheckSilent) {
+  function finishCheck(wasSoundCheckSilent) {
     packets = [];
     stopClip = null;
     releaseDevices();
@@ -25,17 +25,19 @@ export function createSoundCheck({codec, store, acquire, playClip}) {
   function playRecording() {
     packetizer.endTransmission();
     if (packets.length === 0) {
-      finish(true);
+      finishCheck(true);
       return;
     }
     store.setState({soundCheck: 'playing'});
-    stopClip = playClip(createPacketClip(codec, packets), () => finish(false));
+    stopClip = playClip(createPacketClip(codec, packets), () =>
+      finishCheck(false),
+    );
   }
 
   function stop() {
     if (store.getState().soundCheck === 'recording') {
       packetizer.endTransmission();
-      finish(false);
+      finishCheck(false);
     } else {
       stopClip?.();
     }

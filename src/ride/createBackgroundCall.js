@@ -79,7 +79,7 @@ export function createBackgroundCall({
   }
 
   /** Android refuses to start the service from the background; the return to the foreground tries again. */
-  const synchronize = () =>
+  const synchronizeService = () =>
     enqueueTask(() => showContent(getContent())).catch(() => {});
 
   const actions = {
@@ -97,7 +97,7 @@ export function createBackgroundCall({
       shownContent
     ) {
       shownContent = {};
-      synchronize();
+      synchronizeService();
     }
   }
 
@@ -106,8 +106,11 @@ export function createBackgroundCall({
       addListeners(backgroundService, {
         action: actionId => actions[actionId](),
       }),
-      watchStores([callSummary.store, call.store, recorder.store], synchronize),
-      appState.subscribe(synchronize),
+      watchStores(
+        [callSummary.store, call.store, recorder.store],
+        synchronizeService,
+      ),
+      appState.subscribe(synchronizeService),
       permissions.store.subscribe(repostWhenPermitted),
       () => enqueueTask(() => showContent(null)),
     ];

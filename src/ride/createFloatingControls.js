@@ -68,7 +68,7 @@ export function createFloatingControls({
     shownContent = content;
   }
 
-  const synchronize = () =>
+  const synchronizeWindow = () =>
     enqueueTask(() => showContent(getContent())).then(
       () => store.setState({hasFailed: false}),
       () => store.setState({hasFailed: true}),
@@ -96,9 +96,9 @@ export function createFloatingControls({
       }),
       watchStores(
         [callSummary.store, storage.appSettings.store, permissions.store],
-        synchronize,
+        synchronizeWindow,
       ),
-      appState.subscribe(synchronize),
+      appState.subscribe(synchronizeWindow),
       () => enqueueTask(() => showContent(null)),
     ];
   }

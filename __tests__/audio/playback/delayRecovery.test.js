@@ -21,7 +21,7 @@ const stallLink = (startTimesMs, durationMs) => timeMs => {
 };
 
 /** Plays until `endMs`, and returns the backlog then and the times of concealment. */
-function play(endMs, {getArrivalMs = timeMs => timeMs, isReading} = {}) {
+function playPackets(endMs, {getArrivalMs = timeMs => timeMs, isReading} = {}) {
   const concealTimesMs = [];
   let timeMs = 0;
   const buffer = new JitterBuffer({
@@ -50,7 +50,7 @@ function play(endMs, {getArrivalMs = timeMs => timeMs, isReading} = {}) {
 }
 
 const measureAddedDelayMs = (endMs, options) =>
-  play(endMs, options).backlogMs - play(endMs).backlogMs;
+  playPackets(endMs, options).backlogMs - playPackets(endMs).backlogMs;
 
 test.each([70, 100, 160])(
   'one %i ms stall of the link adds no delay 3 s later',
@@ -93,7 +93,7 @@ test('a transmission that starts with a burst does not wait as well', () => {
 test('a stall that recurs every 1.5 s is soon covered by the buffer', () => {
   const getArrivalMs = stallLink([500, 2000, 3500, 5000, 6500], 90);
 
-  const {concealTimesMs} = play(7500, {getArrivalMs});
+  const {concealTimesMs} = playPackets(7500, {getArrivalMs});
 
   expect(concealTimesMs.filter(timeMs => timeMs > 4000)).toEqual([]);
 });

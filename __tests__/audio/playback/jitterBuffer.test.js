@@ -20,14 +20,14 @@ beforeAll(async () => {
 const encodeTone = durationS =>
   encodeTransmission(codec, createTone(durationS));
 
-const schedule = (packets, getDelayMs = () => 0) =>
+const scheduleArrivals = (packets, getDelayMs = () => 0) =>
   packets.map((packet, index) => ({
     packet,
     timeMs: packet.frameNumber * BLOCK_MS + getDelayMs(index),
   }));
 
 /** Plays `arrivals` through a jitter buffer, and logs its decoder calls. */
-function play(arrivals, durationMs) {
+function playArrivals(arrivals, durationMs) {
   const calls = [];
   const logCalls = decoder =>
     Object.fromEntries(
@@ -60,7 +60,7 @@ function play(arrivals, durationMs) {
 }
 
 test('starts playing about 60 ms after the first packet', () => {
-  const {output} = play(schedule(encodeTone(0.5)), 300);
+  const {output} = playArrivals(scheduleArrivals(encodeTone(0.5)), 300);
 
   expect(findOnsetMs(output)).toBeGreaterThan(50);
   expect(findOnsetMs(output)).toBeLessThan(70);
@@ -69,8 +69,8 @@ test('starts playing about 60 ms after the first packet', () => {
 test('decodes reordered packets without concealment', () => {
   const packets = encodeTone(1);
 
-  const {countCalls} = play(
-    schedule(packets, index => (index % 5 === 3 ? 35 : 0)),
+  const {countCalls} = playArrivals(
+    scheduleArrivals(packets, index => (index % 5 === 3 ? 35 : 0)),
     1200,
   );
 
@@ -81,13 +81,19 @@ test('decodes reordered packets without concealment', () => {
 test('plays a duplicated packet once', () => {
   const packets = encodeTone(0.5);
 
-  const {countCalls} = play(schedule([...packets, ...packets]), 800);
+  const {countCalls} = playArrivals(
+    scheduleArrivals([...packets, ...packets]),
+    800,
+  );
 
   expect(countCalls('decode')).toBe(packets.length);
 });
 
 test('recovers one lost packet from the FEC data of the next', () => {
-  const {countCalls} = play(schedule(encodeTone(1).toSpliced(10, 1)), 1200);
+  const {countCalls} = playArrivals(
+    scheduleArrivals(encodeTone(1).toSpliced(10, 1)),
+    1200,
+  );
 
   expect([countCalls('decodeFec'), countCalls('conceal')]).toEqual([1, 0]);
 });
@@ -95,9 +101,11 @@ test('recovers one lost packet from the FEC data of the next', () => {
 test('keeps its timing through a burst of lost packets', () => {
   const packets = encodeTone(2);
 
-  const lossy = play(schedule(packets.toSpliced(10, 4)), 1000);
+  const lossy = playArrivals(scheduleArrivals(packets.toSpliced(10, 4)), 1000);
 
-  expect(lossy.backlogMs).toBe(play(schedule(packets), 1000).backlogMs);
+  expect(lossy.backlogMs).toBe(
+    playArrivals(scheduleArrivals(packets), 1000).backlogMs,
+  );
 });
 
 test.each([10, 20, 40, 60])('plays %i ms packets without a gap', packetMs => {
@@ -111,7 +119,7 @@ test.each([10, 20, 40, 60])('plays %i ms packets without a gap', packetMs => {
     isTerminator: index === 1200 / packetMs - 1,
   }));
 
-  const {output, countCalls} = play(schedule(packets), 1500);
+  const {output, countCalls} = playArrivals(scheduleArrivals(packets), 1500);
 
   expect(countCalls('conceal')).toBe(0);
   expect(measureAudibleMs(output)).toBeGreaterThanOrEqual(1190);
@@ -121,13 +129,16 @@ test('accepts an empty terminator', () => {
   const packets = encodeTone(0.2);
   packets.at(-1).opusData = new Uint8Array(0);
 
-  const {isEmpty, countCalls} = play(schedule(packets), 300);
+  const {isEmpty, countCalls} = playArrivals(scheduleArrivals(packets), 300);
 
   expect([isEmpty, countCalls('conceal')]).toEqual([true, 0]);
 });
 
 test('closes its decoder when the terminator is lost', () => {
-  const {closedCount} = play(schedule(encodeTone(0.2).slice(0, -1)), 600);
+  const {closedCount} = playArrivals(
+    scheduleArrivals(encodeTone(0.2).slice(0, -1)),
+    600,
+  );
 
   expect(closedCount).toBe(1);
 });
@@ -139,8 +150,8 @@ test.each([
   const first = encodeTone(0.2).slice(0, end);
   const second = encodeTone(0.2);
 
-  const {countCalls} = play(
-    [...schedule(first), ...schedule(second, getDelayMs)],
+  const {countCalls} = playArrivals(
+    [...scheduleArrivals(first), ...scheduleArrivals(second, getDelayMs)],
     2000,
   );
 
@@ -148,18 +159,20 @@ test.each([
 });
 
 test('adapts its delay until jitter makes no packet late', () => {
-  const arrivals = schedule(encodeTone(6), index => (index % 4 === 2 ? 90 : 0));
+  const arrivals = scheduleArrivals(encodeTone(6), index =>
+    index % 4 === 2 ? 90 : 0,
+  );
   const countRepairs = ({countCalls}) =>
     countCalls('conceal') + countCalls('decodeFec');
 
-  expect(countRepairs(play(arrivals, 5000))).toBe(
-    countRepairs(play(arrivals, 1000)),
+  expect(countRepairs(playArrivals(arrivals, 5000))).toBe(
+    countRepairs(playArrivals(arrivals, 1000)),
   );
 });
 
 test('accumulates no delay from a sender whose clock is 2 % fast', () => {
-  const {backlogMs} = play(
-    schedule(encodeTone(10.2), index => -0.4 * index),
+  const {backlogMs} = playArrivals(
+    scheduleArrivals(encodeTone(10.2), index => -0.4 * index),
     9900,
   );
 
@@ -171,25 +184,27 @@ describe('after a 3 s stall', () => {
   let arrivals;
   beforeAll(() => {
     packets = encodeTone(9);
-    arrivals = schedule(packets).map(({packet, timeMs}) => ({
+    arrivals = scheduleArrivals(packets).map(({packet, timeMs}) => ({
       packet,
       timeMs: timeMs >= 500 && timeMs < 3500 ? 3500 : timeMs,
     }));
   });
 
   test('plays every packet', () => {
-    expect(play(arrivals, 9500).countCalls('decode')).toBe(packets.length);
+    expect(playArrivals(arrivals, 9500).countCalls('decode')).toBe(
+      packets.length,
+    );
   });
 
   test('drains at double speed, not faster', () => {
-    const {backlogMs} = play(arrivals, 4500);
+    const {backlogMs} = playArrivals(arrivals, 4500);
 
     expect(backlogMs).toBeGreaterThan(1950);
     expect(backlogMs).toBeLessThan(2100);
   });
 
   test('preserves the pitch while it drains', () => {
-    const {output} = play(arrivals, 4600);
+    const {output} = playArrivals(arrivals, 4600);
 
     expect(measureFrequencyHz(sliceMs(output, 3600, 4600))).toBeCloseTo(
       440,
@@ -198,7 +213,7 @@ describe('after a 3 s stall', () => {
   });
 
   test('is back near its target within 4 s, with no silence to use', () => {
-    expect(play(arrivals, 7500).backlogMs).toBeLessThanOrEqual(100);
+    expect(playArrivals(arrivals, 7500).backlogMs).toBeLessThanOrEqual(100);
   });
 });
 
@@ -214,7 +229,7 @@ test('outputs finite samples and runs empty for any packets', () => {
 
   fc.assert(
     fc.property(fc.array(arrival, {maxLength: 8}), arrivals => {
-      const {output, isEmpty} = play(arrivals, 3000);
+      const {output, isEmpty} = playArrivals(arrivals, 3000);
 
       expect(output.every(Number.isFinite)).toBe(true);
       expect(isEmpty).toBe(true);

@@ -29,9 +29,8 @@ let codec;
 beforeAll(async () => {
   codec = await createWasmCodec();
 });
-afterEach(() => jest.restoreAllMocks());
 
-async function launch({
+async function createTestRecorder({
   files = createMemoryFiles(),
   keyValueStore = createMemoryKeyValueStore(),
   settings,
@@ -55,7 +54,7 @@ async function launch({
 
 /** Records 4 s in which a tone sounds from 2 to 3 s. */
 async function recordTone(settings) {
-  const context = await launch({settings});
+  const context = await createTestRecorder({settings});
   await context.recorder.start({serverLabel: 'Alpine Riders'});
   context.speak(concatenateSignals(generateSilence(2), createTone(1)));
   await context.listen(4000);
@@ -119,7 +118,7 @@ describe('recording', () => {
 
 describe('limits', () => {
   test('refuses to start with under 200 MB free', async () => {
-    const {recorder, files} = await launch();
+    const {recorder, files} = await createTestRecorder();
     files.setFreeBytes(MIN_FREE_BYTES - 1);
 
     await expect(recorder.start()).rejects.toMatchObject({code: 'storageLow'});
@@ -138,7 +137,7 @@ describe('limits', () => {
   });
 
   test('stops at 2 h', async () => {
-    const {recorder, engine, listen} = await launch();
+    const {recorder, engine, listen} = await createTestRecorder();
     // Counting the samples without converting them keeps 720,000 blocks quick.
     const {addBlock} = RecordingWriter.prototype;
     RecordingWriter.prototype.addBlock = function countSamples() {
@@ -170,14 +169,14 @@ describe('limits', () => {
 });
 
 describe('after a crash', () => {
-  async function relaunch({files, keyValueStore}) {
-    const context = await launch({files, keyValueStore});
+  async function restartRecorder({files, keyValueStore}) {
+    const context = await createTestRecorder({files, keyValueStore});
     await context.recorder.recover();
     return context;
   }
 
   test('restores the duration', async () => {
-    const {getItems} = await relaunch(await recordTone());
+    const {getItems} = await restartRecorder(await recordTone());
 
     expect(getItems()[0].durationS).toBe(4);
   });
@@ -188,7 +187,7 @@ describe('after a crash', () => {
     const bytes = await crashed.files.readBytes(processedPath);
     await crashed.files.writeBytes(processedPath, bytes.subarray(0, -9));
 
-    const {hearRecording} = await relaunch(crashed);
+    const {hearRecording} = await restartRecorder(crashed);
 
     expect(
       measureAudibleMs(await hearRecording('processed')),

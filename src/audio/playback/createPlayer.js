@@ -22,7 +22,7 @@ export function createPlayer({codec, scheduler, store, acquire}) {
     releaseDevice ??= acquire({incomingVoice: false});
   }
 
-  function dropHold() {
+  function releaseHold() {
     const release = releaseDevice;
     releaseDevice = null;
     release?.();
@@ -90,7 +90,7 @@ export function createPlayer({codec, scheduler, store, acquire}) {
       if (mixer.isPlayingLocalSound) {
         remainingFlushBlocks = FLUSH_BLOCKS;
       } else if (releaseDevice && --remainingFlushBlocks === 0) {
-        dropHold();
+        releaseHold();
       }
       return block;
     },
@@ -100,7 +100,7 @@ export function createPlayer({codec, scheduler, store, acquire}) {
       mixer.removeAllSpeakers();
       mixer.removeAllClips();
       mixer.cues.clear();
-      dropHold();
+      releaseHold();
     },
 
     removeSpeaker: speakerKey => mixer.removeSpeaker(speakerKey),

@@ -1,12 +1,16 @@
-const tone = (frequencyHz, durationMs) => ({
+const createTone = (frequencyHz, durationMs) => ({
   startHz: frequencyHz,
   endHz: frequencyHz,
   durationMs,
 });
-const sweep = (startHz, endHz, durationMs) => ({startHz, endHz, durationMs});
-const squelch = durationMs => ({isNoise: true, durationMs});
-const rest = durationMs => ({isRest: true, durationMs});
-const repeat = (count, ...notes) => Array(count).fill(notes).flat();
+const createSweep = (startHz, endHz, durationMs) => ({
+  startHz,
+  endHz,
+  durationMs,
+});
+const createSquelch = durationMs => ({isNoise: true, durationMs});
+const createRest = durationMs => ({isRest: true, durationMs});
+const repeatNotes = (count, ...notes) => Array(count).fill(notes).flat();
 
 /**
  * The notes of each cue. They lie between 600 and 2,400 Hz: above most wind
@@ -14,29 +18,29 @@ const repeat = (count, ...notes) => Array(count).fill(notes).flat();
  * well as in pitch, since wind masks timbre first.
  */
 export const CUES = {
-  key: [tone(1200, 30), tone(1800, 50)],
-  unkey: [tone(1400, 40), squelch(90)],
-  blocked: repeat(2, tone(620, 110), rest(50)),
-  linkLost: [tone(1320, 220), tone(880, 340)],
-  linkRestored: [tone(880, 220), tone(1320, 340)],
+  key: [createTone(1200, 30), createTone(1800, 50)],
+  unkey: [createTone(1400, 40), createSquelch(90)],
+  blocked: repeatNotes(2, createTone(620, 110), createRest(50)),
+  linkLost: [createTone(1320, 220), createTone(880, 340)],
+  linkRestored: [createTone(880, 220), createTone(1320, 340)],
   retriesStopped: [
-    tone(1320, 200),
-    rest(60),
-    tone(990, 200),
-    rest(60),
-    tone(660, 700),
+    createTone(1320, 200),
+    createRest(60),
+    createTone(990, 200),
+    createRest(60),
+    createTone(660, 700),
   ],
-  rejoinFailed: repeat(3, tone(1100, 120), tone(780, 120)),
+  rejoinFailed: repeatNotes(3, createTone(1100, 120), createTone(780, 120)),
   serverMuted: [
-    tone(700, 450),
-    rest(90),
-    tone(700, 90),
-    rest(60),
-    tone(700, 90),
+    createTone(700, 450),
+    createRest(90),
+    createTone(700, 90),
+    createRest(60),
+    createTone(700, 90),
   ],
-  riderLost: [sweep(2000, 1100, 200)],
-  riderBack: [sweep(1100, 2000, 200)],
-  routeLost: repeat(3, sweep(1500, 700, 90), rest(50)),
-  routeRestored: repeat(3, sweep(700, 1500, 90), rest(50)),
-  openKey: repeat(4, tone(2300, 50), rest(70)),
+  riderLost: [createSweep(2000, 1100, 200)],
+  riderBack: [createSweep(1100, 2000, 200)],
+  routeLost: repeatNotes(3, createSweep(1500, 700, 90), createRest(50)),
+  routeRestored: repeatNotes(3, createSweep(700, 1500, 90), createRest(50)),
+  openKey: repeatNotes(4, createTone(2300, 50), createRest(70)),
 };

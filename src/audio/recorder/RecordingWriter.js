@@ -78,7 +78,7 @@ export default class RecordingWriter {
     );
     const processedBytes = this.ogg.takeBytes({isLast});
     this.chunkSampleCount = 0;
-    this.enqueue(async () => {
+    this.enqueueWrite(async () => {
       await files.appendBytes(rawPath, rawBytes);
       await files.writeBytes(rawPath, createWavHeader(sampleCount), 0);
       this.writtenSampleCount = sampleCount;
@@ -86,17 +86,17 @@ export default class RecordingWriter {
     });
   }
 
-  enqueue(write) {
+  enqueueWrite(write) {
     this.writes = this.writes
       .then(() => !this.hasFailed && write())
-      .catch(() => this.fail())
+      .catch(() => this.reportFailure())
       .then(() => this.pendingCount--);
     if (++this.pendingCount > MAX_PENDING_CHUNKS) {
-      this.fail();
+      this.reportFailure();
     }
   }
 
-  fail() {
+  reportFailure() {
     if (!this.hasFailed) {
       this.hasFailed = true;
       this.onError();

@@ -24,7 +24,7 @@ export function createRecorder({engine, files, codec, scheduler, recordings}) {
   const player = createRecordingPlayer({engine, files, codec, store});
   /** `{id, writer, detach}` while recording. */
   let active = null;
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
 
   function getRecording(id) {
     const recording = recordings.store
@@ -41,7 +41,7 @@ export function createRecorder({engine, files, codec, scheduler, recordings}) {
 
   /** A duration that cannot be saved here is restored by `recover` at the next launch. */
   function stopAutomatically(stopReason) {
-    enqueue(() => finishRecording(stopReason)).catch(() => {});
+    enqueueTask(() => finishRecording(stopReason)).catch(() => {});
   }
 
   function checkFreeSpace() {
@@ -183,10 +183,10 @@ export function createRecorder({engine, files, codec, scheduler, recordings}) {
   return {
     store,
     start: ({serverLabel = ''} = {}) =>
-      enqueue(() => startRecording(serverLabel)),
-    stop: () => enqueue(() => finishRecording(null)),
-    remove: id => enqueue(() => removeRecording(id)),
-    recover: () => enqueue(recoverRecordings),
+      enqueueTask(() => startRecording(serverLabel)),
+    stop: () => enqueueTask(() => finishRecording(null)),
+    remove: id => enqueueTask(() => removeRecording(id)),
+    recover: () => enqueueTask(recoverRecordings),
     play: async (id, kind, startS = 0) =>
       player.play(getRecording(id), kind, startS),
     stopPlayback: player.stop,

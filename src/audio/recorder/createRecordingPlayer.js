@@ -12,18 +12,18 @@ const FORMATS = {
 /** Plays one recording at a time. Publishes `playback` and `playbackError` to `store`. */
 export function createRecordingPlayer({engine, files, codec, store}) {
   /** The latest request, with `stopClip` once its file is open. */
-  let current = null;
+  let currentRequest = null;
 
   function stop() {
-    const stopClip = current?.stopClip;
-    current = null;
+    const stopClip = currentRequest?.stopClip;
+    currentRequest = null;
     stopClip?.();
     store.setState({playback: null});
   }
 
-  function finish(request, error) {
-    if (current === request) {
-      current = null;
+  function finishRequest(request, error) {
+    if (currentRequest === request) {
+      currentRequest = null;
       store.setState({
         playback: null,
         playbackError:
@@ -55,22 +55,22 @@ export function createRecordingPlayer({engine, files, codec, store}) {
   async function play(recording, kind, startS) {
     stop();
     const request = {};
-    current = request;
+    currentRequest = request;
     store.setState({
       playback: {id: recording.id, kind, positionS: Math.floor(startS)},
       playbackError: null,
     });
     try {
       const clip = await openClip(recording, kind, startS);
-      if (current === request) {
+      if (currentRequest === request) {
         request.stopClip = engine.playClip(clip, () =>
-          finish(request, clip.error),
+          finishRequest(request, clip.error),
         );
       } else {
         clip.close();
       }
     } catch (error) {
-      finish(request, error);
+      finishRequest(request, error);
     }
   }
 
