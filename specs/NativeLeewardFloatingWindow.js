@@ -25,10 +25,7 @@ export interface Spec extends TurboModule {
   +show: (content: WindowContent) => Promise<void>;
   +hide: () => Promise<void>;
 
-  /**
-   * Android: talkDown and talkUp. iOS: play and pause. Both: open, after the
-   * app was brought to the foreground, and closed.
-   */
+  /** Android: talkDown and talkUp. iOS: play and pause. Both: closed. */
   +onAction: CodegenTypes.EventEmitter<string>;
 }
 

@@ -36,7 +36,7 @@ export function createOverlayWindow({appState}) {
     }
   }
 
-  async function synchronize() {
+  async function synchronizeWindow() {
     if (content && !isDismissed && !appState.isForeground()) {
       isOnScreen = true;
       await showNativeWindow(content);
@@ -49,17 +49,16 @@ export function createOverlayWindow({appState}) {
   }
 
   /** If the permission was revoked meanwhile, the caller's next update rejects with the same error. */
-  const synchronizeAfterEvent = () => synchronize().catch(() => {});
+  const synchronizeAfterEvent = () => synchronizeWindow().catch(() => {});
 
   function setContent(nextContent) {
     content = nextContent;
-    return synchronize();
+    return synchronizeWindow();
   }
 
   const actions = {
     talkDown: () => setTalkHeld(isOnScreen),
     talkUp: () => setTalkHeld(false),
-    open: () => emitter.emit('open'),
     closed() {
       isDismissed = true;
       synchronizeAfterEvent();
@@ -108,7 +107,6 @@ export function createPictureInPictureWindow() {
   const actions = {
     play: () => requestTransmitting(true),
     pause: () => requestTransmitting(false),
-    open: () => emitter.emit('open'),
     closed: () => emitter.emit('closed'),
   };
   NativeFloatingWindow.onAction(action => actions[action]());
