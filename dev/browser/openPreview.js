@@ -5,7 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {chromium} from 'playwright-core';
 import serveStatic from 'serve-static';
-import {findProgram} from '../servers/mumbleServer';
+import {findProgram} from '../findProgram';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const ACTION_TIMEOUT_MS = 30000;
@@ -67,7 +67,7 @@ export function launchBrowser(extraArguments = []) {
   });
 }
 
-/** Opens the preview as a fresh install, and returns functions that use it as a person would. */
+/** Opens the preview with `storedEntries` as its stored data, and returns functions that use it as a person would. */
 export async function openPreview(
   browser,
   url,
@@ -77,6 +77,7 @@ export async function openPreview(
     theme = 'dark',
     deviceScaleFactor = 1,
     parameters = {},
+    storedEntries = {},
   } = {},
 ) {
   const page = await browser.newPage({
@@ -87,6 +88,9 @@ export async function openPreview(
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const pageErrors = [];
   page.on('pageerror', error => pageErrors.push(error));
+  await page.addInitScript(entries => {
+    window.leewardStoredEntries = entries;
+  }, storedEntries);
   await page.goto(
     `${url}/?${new URLSearchParams({automated: '', ...parameters})}`,
   );

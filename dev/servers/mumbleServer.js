@@ -5,26 +5,13 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {findProgram} from '../findProgram';
 import {findFreePort} from './findFreePort';
 
 const HOST = '127.0.0.1';
 const READY_TEXT = 'Server listening on';
 const START_TIMEOUT_MS = 30000;
 const CHROOT_USER = '65534:65534';
-
-/** Returns the path of the first of `names` that is installed, or throws with the package to install. */
-export function findProgram(names, packageName) {
-  const directories = [...process.env.PATH.split(path.delimiter), '/usr/sbin'];
-  const programPath = names
-    .flatMap(name => directories.map(directory => path.join(directory, name)))
-    .find(candidate => fs.existsSync(candidate));
-  if (!programPath) {
-    throw new Error(
-      `Program ${names.join(' or ')} is missing; install the package ${packageName}`,
-    );
-  }
-  return programPath;
-}
 
 /** Writes a self-signed certificate and its key, and returns the certificate as PEM. */
 export async function createCertificateFiles(certificatePath, keyPath) {

@@ -2,10 +2,8 @@ import {execFileSync} from 'node:child_process';
 import {X509Certificate} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import {
-  createCertificateFiles,
-  findProgram,
-} from '../../../dev/servers/mumbleServer';
+import {findProgram} from '../../../dev/findProgram';
+import {createCertificateFiles} from '../../../dev/servers/mumbleServer';
 import {waitUntil} from '../../support/waitUntil';
 import {startProcess} from './processes';
 
