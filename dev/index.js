@@ -12,6 +12,7 @@ import DevPanel from './panel/DevPanel';
 import './preview.css';
 import {createBrowserAudioDevice} from './standIns/browserAudioDevice';
 import {createSharingStandIns} from './standIns/createSharingStandIns';
+import {createMemoryKeyValueStore} from './standIns/memoryStores';
 import {createTimerScheduler} from './standIns/timerScheduler';
 
 /** Query parameters: `bridge` (port of the live bridge), `fontScale`, and `automated` (no panel, no chatter). */
@@ -22,6 +23,7 @@ async function startPreview(parameters) {
   const {services, fakeMumble} = await createStandInServices({
     ...sharing.services,
     scheduler: createTimerScheduler(),
+    keyValueStore: createMemoryKeyValueStore(window.leewardStoredEntries),
     audioDevice: createBrowserAudioDevice(),
     loadDenoiser: loadBrowserDenoiser,
     ...(parameters.has('bridge') &&

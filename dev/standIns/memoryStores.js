@@ -1,5 +1,5 @@
-export function createMemoryKeyValueStore() {
-  const entries = new Map();
+export function createMemoryKeyValueStore(initialEntries = {}) {
+  const entries = new Map(Object.entries(initialEntries));
   return {
     entries,
     getItem: async key => entries.get(key) ?? null,
