@@ -1,5 +1,15 @@
 export default {
   main: preview => preview.press('Settings'),
+  async permissions(preview) {
+    await preview.evaluate(({services, ride}) => {
+      services.permissions.setStatus('microphone', 'granted');
+      services.permissions.setStatus('notifications', 'blocked');
+      services.permissions.setAnswer('overlay', 'denied');
+      return ride.permissions.refresh();
+    });
+    await preview.navigate('Tabs', {screen: 'Settings'});
+    await preview.press('Floating controls');
+  },
   about: preview => preview.navigate('About'),
   privacy: preview => preview.navigate('Privacy'),
   licences: preview => preview.navigate('Licences'),

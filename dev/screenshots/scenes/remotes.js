@@ -49,9 +49,9 @@ async function openBleScan(preview) {
 }
 
 export default {
-  'remotes-empty': preview => preview.navigate('Remotes'),
+  empty: preview => preview.navigate('Remotes'),
 
-  async remotes(preview) {
+  async list(preview) {
     await preview.evaluate(async ({client, ride}, bindings) => {
       await ride.permissions.request('bluetooth');
       await Promise.all(
@@ -97,16 +97,5 @@ export default {
     );
     await openBleScan(preview);
     await preview.press('Allow');
-  },
-
-  async settings(preview) {
-    await preview.evaluate(({services, ride}) => {
-      services.permissions.setStatus('microphone', 'granted');
-      services.permissions.setStatus('notifications', 'blocked');
-      services.permissions.setAnswer('overlay', 'denied');
-      return ride.permissions.refresh();
-    });
-    await preview.navigate('Tabs', {screen: 'Settings'});
-    await preview.press('Floating controls');
   },
 };
