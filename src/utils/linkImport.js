@@ -10,7 +10,7 @@ const LINK_SCHEMAS = {
   proxy: proxyFormSchema,
 };
 
-const hasSameAddress = (record, link) =>
+export const hasSameAddress = (record, link) =>
   record.host === link.host && record.port === link.port;
 
 /** Like parseLink, and also throws `invalidLogin` for credentials that the forms would refuse. */
@@ -54,6 +54,12 @@ export function getLinkConflicts(link, server) {
   };
 }
 
+/** Returns the fields that a new server takes from its link and that no form shows. */
+export const getHiddenServerFields = link => ({
+  certFingerprint: link.fingerprint,
+  lastChannelPath: link.channelPath.length > 0 ? link.channelPath : null,
+});
+
 async function addServer(storage, link, {username, proxyId}) {
   await storage.appSettings.update({lastUsername: username});
   return storage.servers.add({
@@ -61,8 +67,7 @@ async function addServer(storage, link, {username, proxyId}) {
     host: link.host,
     port: link.port,
     password: link.password,
-    certFingerprint: link.fingerprint,
-    lastChannelPath: link.channelPath.length > 0 ? link.channelPath : null,
+    ...getHiddenServerFields(link),
     username,
     proxyId,
   });

@@ -1,3 +1,5 @@
+import {getHiddenServerFields, hasSameAddress} from '../../utils/linkImport';
+
 /**
  * Saves the form's `values` as a new server, or over `server`. A pasted `link` adds
  * its certificate, channel and channel passwords to a new server at the link's address.
@@ -7,13 +9,10 @@ export default async function saveServer(storage, {server, values, link}) {
     await storage.servers.update(server.id, values);
     return;
   }
-  const isFromLink = link?.host === values.host && link.port === values.port;
+  const isFromLink = link && hasSameAddress(values, link);
   const {id} = await storage.servers.add({
     ...values,
-    ...(isFromLink && {
-      certFingerprint: link.fingerprint,
-      lastChannelPath: link.channelPath.length > 0 ? link.channelPath : null,
-    }),
+    ...(isFromLink && getHiddenServerFields(link)),
   });
   if (isFromLink && link.tokens.length > 0) {
     await storage.servers.setTokens(id, link.tokens);
