@@ -19,6 +19,6 @@ export default function useSecondsToRetry(nextRetryAtMs = null) {
     [appState, isCounting, scheduler],
   );
   return useSyncExternalStore(subscribe, () =>
-    getSecondsToRetry({nextRetryAtMs}, scheduler.getTimeMs()),
+    getSecondsToRetry(nextRetryAtMs, scheduler.getTimeMs()),
   );
 }

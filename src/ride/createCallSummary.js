@@ -38,7 +38,10 @@ export function createCallSummary({client, routes, scheduler, translate}) {
     if (!call.store.getState().isActive || !session) {
       return null;
     }
-    const secondsToRetry = getSecondsToRetry(session, scheduler.getTimeMs());
+    const secondsToRetry = getSecondsToRetry(
+      session.nextRetryAtMs,
+      scheduler.getTimeMs(),
+    );
     const server = storage.servers.getById(session.serverId);
     const details = [
       translate(`talk.mode.${audioSettings.mode}`),

@@ -59,9 +59,8 @@ function getHintKey(status, {mode, pttStyle}, {keyAction, isLatched}) {
   return isToggle ? 'toggle' : 'hold';
 }
 
-/** Returns the whole seconds until the next attempt, or null while none is scheduled. */
-export function getSecondsToRetry(session, nowMs) {
-  const retryAtMs = session?.nextRetryAtMs ?? null;
+/** Returns the whole seconds until `retryAtMs`, or null if that is null. */
+export function getSecondsToRetry(retryAtMs, nowMs) {
   return retryAtMs === null
     ? null
     : Math.max(1, Math.ceil((retryAtMs - nowMs) / 1000));

@@ -5,7 +5,7 @@ import {
   HID_KEY,
   MEDIA_BUTTON,
 } from '../../../dev/standIns/fakeRemoteInput';
-import {BLE_SETTLE_MS} from '../../../src/ride/remotes/createRemoteLearning';
+import {BLE_SETTLE_MS} from '../../../src/ride/remotes/createBleLink';
 import CodedError from '../../../src/utils/CodedError';
 import {renderApplication} from '../../support/renderApplication';
 

@@ -3,8 +3,6 @@ import {addListeners} from '../subscriptions';
 import {createBleLink} from './createBleLink';
 import {isSameSignal} from './signals';
 
-export {BLE_SETTLE_MS} from './createBleLink';
-
 export const LEARNING_TIMEOUT_MS = 15000;
 /** Some remotes send down and up together however long the button is held; a release this early does not count. */
 const MIN_HOLD_MS = 80;
