@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {avatarColors, radii} from '../theme';
 import AppText from './AppText';
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Avatar;
+export default memo(Avatar);

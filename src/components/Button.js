@@ -3,7 +3,7 @@ import {useTheme} from '../context/ThemeContext';
 import {radii, sizes, spacing} from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
-import Touchable from './Touchable';
+import SpringTouchable from './SpringTouchable';
 
 const VARIANTS = {
   primary: {foreground: 'onPrimary', background: 'primary'},
@@ -31,7 +31,7 @@ const Button = ({
     borderColor: colors[border] ?? 'transparent',
   };
   return (
-    <Touchable
+    <SpringTouchable
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       style={[styles.button, variantStyle, style]}
@@ -45,7 +45,7 @@ const Button = ({
         style={styles.label}>
         {label}
       </AppText>
-    </Touchable>
+    </SpringTouchable>
   );
 };
 

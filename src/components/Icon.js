@@ -1,4 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useTheme} from '../context/ThemeContext';
 
 /** Decorative unless it has a `label`. */
@@ -17,4 +18,4 @@ const Icon = ({name, size = 24, color = 'text', label, style}) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

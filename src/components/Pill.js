@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {radii, spacing, tones} from '../theme';
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
   label: {flexShrink: 1, fontVariant: ['tabular-nums']},
 });
 
-export default Pill;
+export default memo(Pill);

@@ -64,7 +64,9 @@ const Screen = ({
             {isFooterInline && footer}
           </ScrollView>
         ) : (
-          <View style={[columnStyle, styles.fill]}>{children}</View>
+          <View style={[columnStyle, styles.fill]}>
+            <DeferredMount>{children}</DeferredMount>
+          </View>
         )}
         {footer && !isFooterInline && (
           <View style={[styles.footerFrame, {borderColor: colors.border}]}>

@@ -3,7 +3,7 @@ import {useTheme} from '../context/ThemeContext';
 import {radii, sizes, spacing, tones} from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
-import Touchable from './Touchable';
+import SpringTouchable from './SpringTouchable';
 
 /** An icon above a label. Selected, it takes the colours of `selectedTone`. */
 const Tile = ({
@@ -25,7 +25,7 @@ const Tile = ({
     borderColor: colors[isSelected ? tone.foreground : 'border'],
   };
   return (
-    <Touchable
+    <SpringTouchable
       style={[
         styles.tile,
         !icon && styles.labelOnly,
@@ -45,7 +45,7 @@ const Tile = ({
         style={isTwoPerRow && styles.insetLabel}>
         {label}
       </AppText>
-    </Touchable>
+    </SpringTouchable>
   );
 };
 

@@ -1,49 +1,23 @@
-import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import Animated, {cubicBezier, useReducedMotion} from 'react-native-reanimated';
+import {opacities} from '../theme';
 
-// A transition costs less to mount than a shared value, and a screen has dozens of these.
-const SPRING = {
-  transitionProperty: 'transform',
-  transitionDuration: 160,
-  transitionTimingFunction: cubicBezier(0.3, 1.5, 0.6, 1),
-};
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-
-/** A pressable that dims and, unless motion is reduced, springs. */
-const Touchable = ({style, disabled, onPressIn, onPressOut, ...props}) => {
-  const [isPressed, setIsPressed] = useState(false);
-  const isMotionReduced = useReducedMotion();
-  return (
-    <AnimatedPressable
-      role="button"
-      disabled={disabled}
-      onPressIn={event => {
-        onPressIn?.(event);
-        setIsPressed(true);
-      }}
-      onPressOut={event => {
-        onPressOut?.(event);
-        setIsPressed(false);
-      }}
-      style={[
-        SPRING,
-        isPressed && styles.dimmed,
-        isPressed && !isMotionReduced ? styles.shrunk : styles.fullSize,
-        style,
-        disabled && styles.disabled,
-      ]}
-      {...props}
-    />
-  );
-};
+/** A pressable that dims. It has no animation, because a list mounts dozens at once. */
+const Touchable = ({style, disabled, ...props}) => (
+  <Pressable
+    role="button"
+    disabled={disabled}
+    style={({pressed}) => [
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ]}
+    {...props}
+  />
+);
 
 const styles = StyleSheet.create({
-  dimmed: {opacity: 0.85},
-  shrunk: {transform: [{scale: 0.97}]},
-  fullSize: {transform: [{scale: 1}]},
-  disabled: {opacity: 0.45},
+  pressed: {opacity: opacities.pressed},
+  disabled: {opacity: opacities.disabled},
 });
 
 export default Touchable;

@@ -1,4 +1,4 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext, useDeferredValue, useMemo} from 'react';
 import {useColorScheme, useWindowDimensions} from 'react-native';
 import useStore from '../hooks/useStore';
 import {darkColors, lightColors, MAX_FONT_SCALE} from '../theme';
@@ -7,6 +7,7 @@ import {useApplication} from './ApplicationContext';
 const LARGE_TEXT_SCALE = 1.3;
 const WIDE_WINDOW_WIDTH = 600;
 const SHORT_WINDOW_HEIGHT = 480;
+const COMPACT_WINDOW_HEIGHT = 700;
 
 const ThemeContext = createContext(null);
 
@@ -20,6 +21,8 @@ export const ThemeProvider = ({children}) => {
     (preference === 'system' ? systemScheme : preference) !== 'light';
   const isWide = width >= WIDE_WINDOW_WIDTH;
   const isShort = isWide && height < SHORT_WINDOW_HEIGHT;
+  const isLandscape = isWide && width > height;
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
 
   const theme = useMemo(
     () => ({
@@ -27,15 +30,20 @@ export const ThemeProvider = ({children}) => {
       isDark,
       isWide,
       isShort,
+      isLandscape,
+      isCompact,
       fontScale: Math.min(fontScale, MAX_FONT_SCALE),
       isLargeText: fontScale > LARGE_TEXT_SCALE,
       // Large text on a narrow screen needs the width that decorative icons take.
       showsRowIcons: isWide || fontScale <= LARGE_TEXT_SCALE,
     }),
-    [isDark, isWide, isShort, fontScale],
+    [isDark, isWide, isShort, isLandscape, isCompact, fontScale],
   );
 
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  // Every mounted screen reads the theme, so a change renders in slices, between which audio runs.
+  return (
+    <ThemeContext value={useDeferredValue(theme)}>{children}</ThemeContext>
+  );
 };
 
 export const useTheme = () => useContext(ThemeContext);

@@ -95,4 +95,6 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radii = {button: 16, card: 20, panel: 32, round: 999};
 
+export const opacities = {pressed: 0.55, disabled: 0.45};
+
 export const sizes = {control: 48, button: 56, rideControl: 64, content: 720};

@@ -1,10 +1,6 @@
 import {ROOT_CHANNEL_ID} from '../mumble/constants';
+import compareNames from './compareNames';
 
-const compareText = (first, second) =>
-  first < second ? -1 : Number(first > second);
-// `localeCompare` calls into the platform on Hermes, which is too slow for 500 names.
-const compareNames = (first, second) =>
-  compareText(first.name.toLowerCase(), second.name.toLowerCase());
 const compareChannels = (first, second) =>
   first.position - second.position || compareNames(first, second);
 

@@ -84,6 +84,20 @@ test('renders nothing while the screen is locked, and catches up at the unlock',
   expect(screen.getByText('Ana is talking')).toBeOnTheScreen();
 });
 
+test("keeps the rider's channel expanded while a new login passes through the root channel", async () => {
+  const {app, serverId} = await renderConnected();
+  app.controls.fakeMumble.setSlow(ALPINE_HOST, true, 500);
+  await act(async () => app.controls.fakeMumble.dropLink());
+  await app.advance();
+
+  await act(async () => app.client.sessions.retryNow(serverId));
+  while (getOwnChannelName(app) === 'Sunday ride') {
+    await app.advance(100);
+  }
+
+  expect(screen.getByText('Jonas')).toBeOnTheScreen();
+});
+
 test('renders only the visible rows of a server with 1,000 channels', async () => {
   await renderConnected({host: LARGE_HOST});
 

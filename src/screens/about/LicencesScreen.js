@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import softwareLicences from '../../../assets/licences.json';
@@ -9,9 +8,12 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import SheetHeader from '../../components/SheetHeader';
+import VirtualList from '../../components/VirtualList';
 import {useSheet} from '../../context/SheetContext';
 import useOpenUrl from '../../hooks/useOpenUrl';
 import {spacing} from '../../theme';
+
+const ROW_HEIGHT = 58;
 
 const LicenceRow = ({name, license, url, text}) => {
   const {t} = useTranslation();
@@ -37,15 +39,17 @@ const LicenceRow = ({name, license, url, text}) => {
   return <ListRow title={name} subtitle={license} onPress={showText} />;
 };
 
+const renderLicence = licence => <LicenceRow {...licence} />;
+
 const LicencesScreen = () => {
   const {t} = useTranslation();
   return (
     <Screen title={t('settings.licences.title')} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={softwareLicences}
         keyExtractor={entry => entry.name}
-        renderItem={({item}) => <LicenceRow {...item} />}
-        contentContainerStyle={styles.list}
+        renderRow={renderLicence}
+        estimatedRowHeight={ROW_HEIGHT}
         ListHeaderComponent={
           <View style={styles.header}>
             <Section title={t('settings.licences.model')}>
@@ -68,7 +72,6 @@ const LicencesScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  list: {padding: spacing.lg},
   header: {gap: spacing.md},
 });
 

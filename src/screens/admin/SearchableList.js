@@ -1,13 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import TextField from '../../components/TextField';
+import VirtualList from '../../components/VirtualList';
 import {spacing} from '../../theme';
 
 const MAX_UNSEARCHED_COUNT = 8;
+const ROW_HEIGHT = 76;
 
 export const filterByText = (items, getText, query) =>
   items.filter(item =>
@@ -21,9 +22,7 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
 
   if (items.length === 0) {
     return (
-      <ScrollView contentContainerStyle={[styles.list, styles.empty]}>
-        {emptyState}
-      </ScrollView>
+      <ScrollView contentContainerStyle={styles.empty}>{emptyState}</ScrollView>
     );
   }
   return (
@@ -40,18 +39,16 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
           style={styles.search}
         />
       )}
-      <FlashList
+      <VirtualList
         data={filterByText(items, getText, query)}
         keyExtractor={item => String(getKey(item))}
-        renderItem={({item}) => (
+        estimatedRowHeight={ROW_HEIGHT}
+        renderRow={item => (
           <Card isList style={styles.row}>
             {renderRow(item)}
           </Card>
         )}
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState icon="magnify" title={t('admin.noMatch')} />
         }
@@ -62,8 +59,7 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
 
 const styles = StyleSheet.create({
   search: {marginHorizontal: spacing.lg, marginTop: spacing.lg},
-  list: {padding: spacing.lg},
-  empty: {flexGrow: 1},
+  empty: {flexGrow: 1, padding: spacing.lg},
   row: {marginBottom: spacing.sm},
 });
 

@@ -1,28 +1,21 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSession} from '../../hooks/useSessions';
-import {spacing} from '../../theme';
+import VirtualList from '../../components/VirtualList';
+import {sizes, spacing} from '../../theme';
 import {buildChannelRows} from '../../utils/buildChannelRows';
 import ChannelRow from './ChannelRow';
+import useChannelTree from './useChannelTree';
 import UserRow from './UserRow';
 
 /** The rows that fit on a small phone's first screen. */
 const FIRST_SCREEN_ROW_COUNT = 6;
-const NO_TREE = {channels: new Map(), users: new Map()};
 
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
 
 const ChannelList = ({serverId, header}) => {
   const {channels, users, ownChannelId, ownSession, isStale} =
-    useSession(serverId, session => ({
-      channels: session.channels,
-      users: session.users,
-      ownChannelId: session.channelId,
-      ownSession: session.ownSession,
-      isStale: session.state !== 'connected',
-    })) ?? NO_TREE;
+    useChannelTree(serverId);
   const [expandedById, setExpandedById] = useState({});
   const rows = useMemo(
     () => buildChannelRows({channels, users, ownChannelId, expandedById}),
@@ -36,7 +29,7 @@ const ChannelList = ({serverId, header}) => {
     [],
   );
   const renderRow = useCallback(
-    ({item: {key, type, channel, ...row}}) =>
+    ({key, type, channel, ...row}) =>
       type === 'channel' ? (
         <ChannelRow
           {...row}
@@ -45,7 +38,7 @@ const ChannelList = ({serverId, header}) => {
           canEnter={channel.canEnter}
           canSpeak={channel.canSpeak}
           serverId={serverId}
-          isStale={isStale}
+          isStale={isStale && row.isOwn}
           onExpand={setExpanded}
         />
       ) : (
@@ -60,23 +53,22 @@ const ChannelList = ({serverId, header}) => {
   );
 
   return (
-    <FlashList
+    <VirtualList
       testID="channel-list"
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      renderItem={renderRow}
+      renderRow={renderRow}
+      estimatedRowHeight={sizes.button}
       initialScrollIndex={
         ownRowIndex > FIRST_SCREEN_ROW_COUNT ? ownRowIndex : undefined
       }
-      contentContainerStyle={styles.list}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  list: {padding: spacing.lg},
   header: {gap: spacing.sm, paddingBottom: spacing.sm},
 });
 

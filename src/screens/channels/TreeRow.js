@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import DeferredMount from '../../components/DeferredMount';
 import {useTheme} from '../../context/ThemeContext';
-import {radii, sizes, spacing} from '../../theme';
+import {radii, spacing} from '../../theme';
 
 const MAX_INDENTED_DEPTH = 4;
 
@@ -23,7 +22,7 @@ const TreeRow = ({depth, isOwn, isFirst, isLast, isStale, children}) => {
           isOwn && isFirst && styles.top,
           isOwn && isLast && styles.bottom,
         ]}>
-        <DeferredMount>{children}</DeferredMount>
+        {children}
       </View>
     </View>
   );
@@ -33,9 +32,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    // The list measures the row before its content has mounted.
-    boxSizing: 'content-box',
-    minHeight: sizes.button,
     borderColor: 'transparent',
     borderLeftWidth: 2,
     borderRightWidth: 2,

@@ -1,5 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,6 +7,7 @@ import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
+import VirtualList from '../../components/VirtualList';
 import {useApplication} from '../../context/ApplicationContext';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
@@ -18,15 +17,15 @@ import {
   createDirectorySearch,
   MAX_QUERY_LENGTH,
 } from '../../utils/directorySearch';
-import truncateLabel from '../../utils/truncateLabel';
 import DirectoryRow from './DirectoryRow';
+
+const ROW_HEIGHT = 116;
 
 const countReplies = results => [...results.values()].filter(Boolean).length;
 
 /** Rows move only on a search or a press of the sort button, never as pings arrive. */
 const DirectoryList = ({entries, pingStore}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {scheduler} = useApplication().services;
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
@@ -63,18 +62,8 @@ const DirectoryList = ({entries, pingStore}) => {
   }, [search, query, showMatches]);
 
   const renderRow = useCallback(
-    ({item: entry}) => {
-      const {host, port, name} = entry;
-      const prefill = {host, port, label: truncateLabel(name)};
-      return (
-        <DirectoryRow
-          entry={entry}
-          pingStore={pingStore}
-          onPress={() => navigation.navigate('ServerForm', {prefill})}
-        />
-      );
-    },
-    [navigation, pingStore],
+    entry => <DirectoryRow entry={entry} pingStore={pingStore} />,
+    [pingStore],
   );
 
   return (
@@ -106,15 +95,14 @@ const DirectoryList = ({entries, pingStore}) => {
           />
         )}
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="directory-list"
         data={rows}
         keyExtractor={getEntryKey}
-        renderItem={renderRow}
+        renderRow={renderRow}
+        estimatedRowHeight={ROW_HEIGHT}
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState

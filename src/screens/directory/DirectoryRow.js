@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
@@ -8,22 +10,32 @@ import {useTheme} from '../../context/ThemeContext';
 import useStore from '../../hooks/useStore';
 import {spacing} from '../../theme';
 import {formatAddress} from '../../utils/address';
+import truncateLabel from '../../utils/truncateLabel';
 
 const MAX_GOOD_PING_MS = 100;
 
 /** Its height does not depend on the ping, so a reply moves no other row. */
-const DirectoryRow = ({entry, pingStore, onPress}) => {
+const DirectoryRow = ({entry, pingStore}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const result = useStore(pingStore, state => state.results.get(entry));
   const {isLargeText} = useTheme();
   const country = (isLargeText && entry.countryCode) || entry.country;
   const address = formatAddress(entry);
+  const {host, port, name} = entry;
+  const openServerForm = () =>
+    navigation.navigate('ServerForm', {
+      prefill: {host, port, label: truncateLabel(name)},
+    });
 
   return (
-    <Touchable testID="directory-row" onPress={onPress} style={styles.row}>
+    <Touchable
+      testID="directory-row"
+      onPress={openServerForm}
+      style={styles.row}>
       <Card style={styles.card}>
         <AppText variant="cardTitle" numberOfLines={1}>
-          {entry.name}
+          {name}
         </AppText>
         <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
           {address}
@@ -68,4 +80,4 @@ const styles = StyleSheet.create({
   country: {flexShrink: 100},
 });
 
-export default DirectoryRow;
+export default memo(DirectoryRow);

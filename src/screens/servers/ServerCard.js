@@ -2,20 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
-import SwipeRow from '../../components/SwipeRow';
-import {useSheet} from '../../context/SheetContext';
 import {useTheme} from '../../context/ThemeContext';
-import useConnect from '../../hooks/useConnect';
 import useSecondsToRetry from '../../hooks/useSecondsToRetry';
-import useServerActions from '../../hooks/useServerActions';
 import {useSession} from '../../hooks/useSessions';
 import {sizes, spacing} from '../../theme';
 import {formatAddress} from '../../utils/address';
 import describeError from '../../utils/describeError';
 import getServerName from '../../utils/getServerName';
-import ServerSheet from '../sheets/ServerSheet';
 import ServerFacts from './ServerFacts';
 
 const STATE_BADGES = {
@@ -27,12 +21,10 @@ const STATE_BADGES = {
   failed: {tone: 'danger', icon: 'alert-circle'},
 };
 
+/** A saved server and the state of its session. */
 const ServerCard = ({server}) => {
   const {t} = useTranslation();
   const {isLargeText} = useTheme();
-  const {showSheet} = useSheet();
-  const connect = useConnect();
-  const {editServer, deleteServer} = useServerActions(server);
   const {
     state = 'idle',
     error,
@@ -46,67 +38,42 @@ const ServerCard = ({server}) => {
   const name = getServerName(server);
   const badgeKey = error?.code === 'certificateUntrusted' ? 'untrusted' : state;
   const badge = STATE_BADGES[badgeKey];
-  const showActions = () => showSheet(<ServerSheet serverId={server.id} />);
 
   return (
-    <SwipeRow
-      actions={[
-        {icon: 'pencil', label: t('common.edit'), onPress: editServer},
-        {
-          icon: 'delete',
-          label: t('common.delete'),
-          color: 'danger',
-          onPress: deleteServer,
-        },
-      ]}
-      moreButton={
-        <IconButton
-          icon="dots-horizontal"
-          label={t('common.more', {name})}
-          onPress={showActions}
-          style={styles.more}
+    <Card outline={state === 'idle' ? undefined : badge.tone}>
+      <View style={[styles.heading, isLargeText && styles.stacked]}>
+        <View style={styles.names}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            maxScale={1.5}
+            numberOfLines={1}>
+            {name === formatAddress(server)
+              ? t('servers.asUser', {username: server.username})
+              : formatAddress(server)}
+          </AppText>
+        </View>
+        <Pill
+          {...badge}
+          label={
+            seconds === null
+              ? t(`servers.state.${badgeKey}`)
+              : t('talk.retryIn', {seconds})
+          }
         />
-      }
-      onPress={() => connect(server.id)}
-      onLongPress={showActions}>
-      <Card outline={state === 'idle' ? undefined : badge.tone}>
-        <View style={[styles.heading, isLargeText && styles.stacked]}>
-          <View style={styles.names}>
-            <AppText variant="cardTitle" numberOfLines={2}>
-              {name}
-            </AppText>
-            <AppText
-              variant="secondary"
-              color="secondaryText"
-              maxScale={1.5}
-              numberOfLines={1}>
-              {name === formatAddress(server)
-                ? t('servers.asUser', {username: server.username})
-                : formatAddress(server)}
-            </AppText>
-          </View>
-          <Pill
-            {...badge}
-            label={
-              seconds === null
-                ? t(`servers.state.${badgeKey}`)
-                : t('talk.retryIn', {seconds})
-            }
-          />
-        </View>
-        <View style={styles.facts}>
-          {error && state !== 'connected' && (
-            <AppText
-              variant="secondary"
-              color={badge.tone}
-              style={styles.error}>
-              {describeError(error, t)}
-            </AppText>
-          )}
-          <ServerFacts server={server} state={state} />
-        </View>
-      </Card>
-    </SwipeRow>
+      </View>
+      <View style={styles.facts}>
+        {error && state !== 'connected' && (
+          <AppText variant="secondary" color={badge.tone} style={styles.error}>
+            {describeError(error, t)}
+          </AppText>
+        )}
+        <ServerFacts server={server} state={state} />
+      </View>
+    </Card>
   );
 };
 
@@ -123,7 +90,6 @@ const styles = StyleSheet.create({
     marginRight: sizes.control - spacing.sm,
   },
   error: {width: '100%'},
-  more: {position: 'absolute', right: spacing.xs, bottom: spacing.sm},
 });
 
 export default ServerCard;

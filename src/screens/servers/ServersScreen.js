@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
@@ -7,22 +6,24 @@ import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import Tile from '../../components/Tile';
 import TileRow from '../../components/TileRow';
+import VirtualList from '../../components/VirtualList';
 import {useServers} from '../../hooks/useServers';
 import {useSessions} from '../../hooks/useSessions';
 import {spacing} from '../../theme';
-import ServerCard from './ServerCard';
+import ServerRow from './ServerRow';
 import StorageProblemBanner from './StorageProblemBanner';
 import useOpenChannelsOnLogin from './useOpenChannelsOnLogin';
 
+const ROW_HEIGHT = 132;
 const ADD_METHODS = [
   {route: 'ServerForm', icon: 'plus', key: 'add'},
   {route: 'ScanQr', icon: 'qrcode-scan', key: 'scan'},
   {route: 'Directory', icon: 'earth', key: 'directory'},
 ];
 
-const renderServer = ({item}) => (
+const renderServer = server => (
   <View style={styles.item}>
-    <ServerCard key={item.id} server={item} />
+    <ServerRow key={server.id} server={server} />
   </View>
 );
 
@@ -75,11 +76,11 @@ const ServersScreen = ({navigation}) => {
       title={t('common.tabs.Servers')}
       headerRight={<ConnectedCountPill />}
       isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={servers}
         keyExtractor={server => server.id}
-        renderItem={renderServer}
-        contentContainerStyle={styles.list}
+        renderRow={renderServer}
+        estimatedRowHeight={ROW_HEIGHT}
         ListHeaderComponent={<StorageProblemBanner style={styles.item} />}
         ListFooterComponent={
           <TileRow>
@@ -99,7 +100,6 @@ const ServersScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  list: {padding: spacing.lg},
   item: {paddingBottom: spacing.md},
 });
 

@@ -4,6 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Touchable from '../../components/Touchable';
+import {useTheme} from '../../context/ThemeContext';
 import {useIsSpeaking, useSession} from '../../hooks/useSessions';
 import useSessionSheet from '../../hooks/useSessionSheet';
 import useUserPref from '../../hooks/useUserPref';
@@ -13,7 +14,8 @@ import UserSheet from '../sheets/UserSheet';
 
 const RIDER_WIDTH = 80;
 
-const Rider = memo(({serverId, user, isCompact}) => {
+const Rider = memo(({serverId, user}) => {
+  const {isCompact} = useTheme();
   const showSheet = useSessionSheet(serverId);
   const isSpeaking = useIsSpeaking(serverId, user.session);
   const {muted} = useUserPref(serverId, user.name);
@@ -40,7 +42,7 @@ const Rider = memo(({serverId, user, isCompact}) => {
 });
 
 /** The other riders in the channel. */
-const Roster = ({serverId, isCompact}) => {
+const Roster = ({serverId}) => {
   const {t} = useTranslation();
   const {users, channelId, ownSession, isStale} =
     useSession(serverId, session => ({
@@ -67,9 +69,7 @@ const Roster = ({serverId, isCompact}) => {
           keyExtractor={user => String(user.session)}
           windowSize={3}
           contentContainerStyle={styles.list}
-          renderItem={({item}) => (
-            <Rider serverId={serverId} user={item} isCompact={isCompact} />
-          )}
+          renderItem={({item}) => <Rider serverId={serverId} user={item} />}
         />
       )}
       {riders.length === 0 && !isStale && (

@@ -1,6 +1,6 @@
 import {useEffect, useId} from 'react';
 import {StyleSheet} from 'react-native';
-import Touchable from '../../components/Touchable';
+import SpringTouchable from '../../components/SpringTouchable';
 import {useApplication} from '../../context/ApplicationContext';
 
 /** How far a glove may slip off the button before the key is released. */
@@ -17,7 +17,7 @@ const TalkButton = ({style, ...props}) => {
   useEffect(() => () => talkKey.release(source), [talkKey, source]);
 
   return (
-    <Touchable
+    <SpringTouchable
       {...props}
       style={[styles.undimmed, style]}
       pressRetentionOffset={PRESS_RETENTION}

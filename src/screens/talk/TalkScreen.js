@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import CallBanners from '../../components/CallBanners';
 import DeferredMount from '../../components/DeferredMount';
 import DegradedStagesBanner from '../../components/DegradedStagesBanner';
@@ -18,12 +18,9 @@ import Roster from './Roster';
 import TalkPanel from './TalkPanel';
 import TalkTargets from './TalkTargets';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-
 const TalkScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {isWide} = useTheme();
-  const {width, height} = useWindowDimensions();
+  const {isLandscape} = useTheme();
   const {serverId, channelName, isLinkUp} = useSessions(state => {
     const session = getTalkSession(state);
     return {
@@ -47,7 +44,7 @@ const TalkScreen = ({navigation}) => {
       <TalkTargets />
       <CallBanners />
       <DegradedStagesBanner />
-      <Roster serverId={serverId} isCompact={height < COMPACT_WINDOW_HEIGHT} />
+      <Roster serverId={serverId} />
     </DeferredMount>
   );
   const controls = (
@@ -64,7 +61,7 @@ const TalkScreen = ({navigation}) => {
       headerRight={<SessionPill serverId={serverId} />}
       isScrollable={false}
       isFullWidth>
-      {isWide && width > height ? (
+      {isLandscape ? (
         <View style={[styles.layout, styles.landscape]}>
           <View style={styles.side}>
             <ScrollView contentContainerStyle={styles.context}>
