@@ -13,7 +13,11 @@ const ConnectionProblem = ({server}) => {
   const {t} = useTranslation();
   const {sessions} = useApplication().client;
   const connect = useConnect();
-  const {state, error} = useSession(server.id) ?? {};
+  const {state, error} =
+    useSession(server.id, session => ({
+      state: session.state,
+      error: session.error,
+    })) ?? {};
   const name = getServerName(server);
   const isFailed = state === 'failed';
   const cancelButton = (

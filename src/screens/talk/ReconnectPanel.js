@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import {useApplication} from '../../context/ApplicationContext';
 import {useTheme} from '../../context/ThemeContext';
+import {useSession} from '../../hooks/useSessions';
 import {radii, spacing} from '../../theme';
 import describeError from '../../utils/describeError';
 import CountdownRing from './CountdownRing';
@@ -19,10 +20,11 @@ const ReconnectPanel = () => {
   const {colors} = useTheme();
   const {sessions} = useApplication().client;
   const [isStacked, setIsStacked] = useState(true);
-  if (!talk.session) {
+  const session = useSession(talk.serverId);
+  if (!session) {
     return null;
   }
-  const {serverId, nextRetryAtMs, retryDelayMs, error} = talk.session;
+  const {serverId, nextRetryAtMs, retryDelayMs, error} = session;
   const align = isStacked ? 'center' : 'left';
 
   return (

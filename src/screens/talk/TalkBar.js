@@ -38,7 +38,7 @@ const ActiveTalkBar = () => {
   const navigation = useNavigation();
   const talk = useTalk();
   const subtitle = getSubtitle(talk, t);
-  const server = useServer(talk.session?.serverId);
+  const server = useServer(talk.serverId);
   // The button stays blue while others talk: the summary beside it turns green.
   const isReceiving = talk.status === 'receiving';
   const {foreground, background} = tones[isReceiving ? 'primary' : talk.tone];
