@@ -34,6 +34,24 @@ describe('the list', () => {
     expect(screen.getByText('1 / 50')).toBeOnTheScreen();
   });
 
+  test('shows the stored ping while the first new one is under way', async () => {
+    const app = await renderApplication();
+
+    await app.addServer({...CLUB, lastPingMs: 77});
+
+    expect(screen.getByText('77 ms')).toBeOnTheScreen();
+  });
+
+  test('drops the stored ping of a server that does not answer', async () => {
+    const app = await renderApplication();
+    app.controls.fakeMumble.setUdpBlocked(null, true);
+
+    await app.addServer({...CLUB, lastPingMs: 77});
+    await app.advance(5000);
+
+    expect(screen.queryByText('77 ms')).toBeNull();
+  });
+
   test('counts down to the next attempt after a drop', async () => {
     const app = await renderApplication();
     await app.connect();

@@ -21,12 +21,15 @@ const SessionFacts = ({serverId}) => {
   );
 };
 
-const PingFacts = ({serverId}) => {
+/** Shows the stored ping until the first new one is answered or times out. */
+const PingFacts = ({server}) => {
   const {t} = useTranslation();
   const {sessions} = useApplication().client;
-  const [reply, setReply] = useState(null);
+  const [reply, setReply] = useState(
+    server.lastPingMs === null ? null : {pingMs: server.lastPingMs},
+  );
   useDisplayInterval(
-    () => sessions.pingSavedServer(serverId).then(setReply),
+    () => sessions.pingSavedServer(server.id).then(setReply),
     PING_INTERVAL_MS,
   );
   return (
@@ -36,7 +39,9 @@ const PingFacts = ({serverId}) => {
           icon="signal-cellular-3"
           label={t('servers.ping', {pingMs: Math.round(reply.pingMs)})}
         />
-        <Pill icon="account-multiple" label={t('servers.occupancy', reply)} />
+        {'userCount' in reply && (
+          <Pill icon="account-multiple" label={t('servers.occupancy', reply)} />
+        )}
       </>
     )
   );
@@ -53,7 +58,7 @@ const ServerFacts = ({server, state}) => {
     <>
       {state === 'connected' && <SessionFacts serverId={server.id} />}
       {(state === 'idle' || state === 'failed') && (
-        <PingFacts serverId={server.id} />
+        <PingFacts server={server} />
       )}
       {proxy && (
         <Pill icon={PROXY_ICON} label={t(`servers.proxy.${proxy.type}`)} />

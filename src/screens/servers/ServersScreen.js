@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
@@ -26,6 +27,23 @@ const renderServer = server => (
     <ServerRow key={server.id} server={server} />
   </View>
 );
+
+const AddServerTiles = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TileRow>
+      {ADD_METHODS.map(({route, icon, key}) => (
+        <Tile
+          key={key}
+          icon={icon}
+          label={t(`servers.tiles.${key}`)}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    </TileRow>
+  );
+};
 
 const ConnectedCountPill = () => {
   const {t} = useTranslation();
@@ -82,18 +100,7 @@ const ServersScreen = ({navigation}) => {
         renderRow={renderServer}
         estimatedRowHeight={ROW_HEIGHT}
         ListHeaderComponent={<StorageProblemBanner style={styles.item} />}
-        ListFooterComponent={
-          <TileRow>
-            {ADD_METHODS.map(({route, icon, key}) => (
-              <Tile
-                key={key}
-                icon={icon}
-                label={t(`servers.tiles.${key}`)}
-                onPress={() => navigation.navigate(route)}
-              />
-            ))}
-          </TileRow>
-        }
+        ListFooterComponent={AddServerTiles}
       />
     </Screen>
   );
