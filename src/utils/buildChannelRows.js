@@ -55,6 +55,7 @@ export function buildChannelRows({
   channels,
   users,
   ownChannelId,
+  ownSession,
   expandedById,
 }) {
   const childrenByParent = groupBy(channels, 'parentId');
@@ -92,6 +93,7 @@ export function buildChannelRows({
         type: 'user',
         key: `user:${user.session}`,
         user,
+        isSelf: user.session === ownSession,
         depth,
         isOwn,
         isLast: index === listedMembers.length - 1,

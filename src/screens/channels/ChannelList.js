@@ -1,25 +1,29 @@
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import VirtualList from '../../components/VirtualList';
+import {useSession} from '../../hooks/useSessions';
 import {sizes, spacing} from '../../theme';
-import {buildChannelRows} from '../../utils/buildChannelRows';
 import ChannelRow from './ChannelRow';
-import useChannelTree from './useChannelTree';
+import createRowSelector from './createRowSelector';
 import UserRow from './UserRow';
 
 /** The rows that fit on a small phone's first screen. */
 const FIRST_SCREEN_ROW_COUNT = 6;
+const NO_ROWS = [];
 
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
 
 const ChannelList = ({serverId, header}) => {
-  const {channels, users, ownChannelId, ownSession, isStale} =
-    useChannelTree(serverId);
   const [expandedById, setExpandedById] = useState({});
-  const rows = useMemo(
-    () => buildChannelRows({channels, users, ownChannelId, expandedById}),
-    [channels, users, ownChannelId, expandedById],
+  const selectRows = useMemo(
+    () => createRowSelector(expandedById),
+    [expandedById],
+  );
+  const rows = useSession(serverId, selectRows) ?? NO_ROWS;
+  const isStale = useSession(
+    serverId,
+    session => session.state !== 'connected',
   );
   const [ownRowIndex] = useState(() => rows.findIndex(row => row.isOwn));
 
@@ -29,27 +33,18 @@ const ChannelList = ({serverId, header}) => {
     [],
   );
   const renderRow = useCallback(
-    ({key, type, channel, ...row}) =>
+    ({key, type, ...row}) =>
       type === 'channel' ? (
         <ChannelRow
           {...row}
-          channelId={channel.id}
-          name={channel.name}
-          canEnter={channel.canEnter}
-          canSpeak={channel.canSpeak}
           serverId={serverId}
           isStale={isStale && row.isOwn}
           onExpand={setExpanded}
         />
       ) : (
-        <UserRow
-          {...row}
-          serverId={serverId}
-          isStale={isStale}
-          isSelf={row.user.session === ownSession}
-        />
+        <UserRow {...row} serverId={serverId} isStale={isStale} />
       ),
-    [isStale, ownSession, serverId, setExpanded],
+    [isStale, serverId, setExpanded],
   );
 
   return (

@@ -29,7 +29,6 @@ const ChannelPills = ({canEnter, canSpeak, isOwn, userCount}) => {
   );
 };
 
-/** Takes fields and not the channel, so a permission reply that changes none of them renders nothing. */
 const ChannelRow = ({
   serverId,
   channelId,
