@@ -25,6 +25,14 @@ describe('rules', () => {
     expect(screen.getByText(/4 riders .* can't speak/)).toBeOnTheScreen();
   });
 
+  test("checks the rule's current subject in the picker", async () => {
+    const app = await renderAdmin('AccessRules', ANNOUNCEMENTS);
+
+    await app.pressAndWait(MARSHALS_RULE, MARSHALS_RULE);
+
+    expect(screen.getByRole('radio', {name: /marshals/})).toBeChecked();
+  });
+
   test('marks the list as outdated until it has been read again', async () => {
     const app = await renderAdmin('AccessRules', CAFE);
     const admin = app.client.sessions.getAdmin(app.serverId);

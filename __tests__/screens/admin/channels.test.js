@@ -96,6 +96,14 @@ test('withdraws the tools when the permission is revoked', async () => {
   expect(screen.getByText('Not available to you')).toBeOnTheScreen();
 });
 
+test('says so when the channel being edited is deleted', async () => {
+  const app = await renderAdmin('ChannelForm', {channelId: CAFE_ID});
+
+  await app.request(admin => admin.removeChannel(CAFE_ID));
+
+  expect(screen.getByText('Channel deleted')).toBeOnTheScreen();
+});
+
 test('a saved channel password opens its channel', async () => {
   const app = await renderAdmin('ChannelPasswords');
   await app.press('Add password');

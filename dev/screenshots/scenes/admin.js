@@ -3,6 +3,7 @@ import {ALPINE_HOST, VAN_HOST, VAN_PORT} from '../../fakeMumble';
 const ROOT_ID = 0;
 const ANNOUNCEMENTS_ID = 3;
 const MARSHALS_ID = 4;
+const MISSING_ID = 99;
 
 /** Returns a scene that connects, opens a screen and presses each of `texts`. */
 const createScene =
@@ -19,6 +20,20 @@ const createScene =
       .getByText('Asking the server')
       .waitFor({state: 'hidden'});
   };
+
+/** Opens the channel list of a server that has enough channels for a search field. */
+async function openLongChannelList(preview) {
+  const serverId = await preview.connect();
+  await preview.evaluate(async ({client}, id) => {
+    for (const day of [1, 2, 3, 4]) {
+      await client.sessions.getAdmin(id).createChannel({
+        parentId: 1,
+        name: `Day ${day} over the Stelvio and down to Bormio`,
+      });
+    }
+  }, serverId);
+  await preview.navigate('AdminChannels', {serverId});
+}
 
 const MARSHALS_GROUP = {channelId: ROOT_ID, name: 'marshals'};
 const ANNOUNCEMENTS = {channelId: ANNOUNCEMENTS_ID};
@@ -40,16 +55,32 @@ export default {
     );
   },
   channels: createScene('AdminChannels'),
+  'channels-long': openLongChannelList,
+  async 'channels-no-match'(preview) {
+    await openLongChannelList(preview);
+    await preview.fill('Search', 'Zeppelin');
+  },
   'channel-actions': createScene('AdminChannels', {}, 'Café stop'),
   'channel-new': createScene('ChannelForm', {parentId: 0}, 'Create channel'),
   'channel-edit': createScene('ChannelForm', {channelId: 1}),
+  'channel-deleted': createScene('ChannelForm', {channelId: MISSING_ID}),
   rules: createScene('AccessRules', ANNOUNCEMENTS),
+  async 'rules-order'(preview) {
+    await createScene('AccessRules', {channelId: MARSHALS_ID})(preview);
+    await preview.findElement('Move down: Everyone').scrollIntoViewIfNeeded();
+  },
   'rules-password': createScene(
     'AccessRules',
     {channelId: MARSHALS_ID},
     'Channel password',
   ),
   rule: createScene('AccessRules', ANNOUNCEMENTS, 'Group “marshals”'),
+  'rule-permissions': createScene(
+    'AccessRules',
+    ANNOUNCEMENTS,
+    'Group “marshals”',
+    'Whisper: Deny',
+  ),
   'rule-subject': createScene(
     'AccessRules',
     ANNOUNCEMENTS,
@@ -59,6 +90,7 @@ export default {
   ),
   groups: createScene('Groups', {channelId: ROOT_ID}),
   group: createScene('Group', MARSHALS_GROUP),
+  'group-deleted': createScene('Group', {...MARSHALS_GROUP, name: 'scouts'}),
   'group-add-member': createScene('Group', MARSHALS_GROUP, 'Add member'),
   registrations: createScene('Registrations'),
   'registration-actions': createScene('Registrations', {}, 'Tomas'),

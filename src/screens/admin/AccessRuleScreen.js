@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ChoiceTiles from '../../components/ChoiceTiles';
@@ -23,6 +22,7 @@ import {getChannelRights} from '../../utils/adminRights';
 import AdminScreen from './AdminScreen';
 import describeSubject from './describeSubject';
 import PermissionRow from './PermissionRow';
+import SectionIntro from './SectionIntro';
 import SubjectPickerSheet from './SubjectPickerSheet';
 import useAdmin from './useAdmin';
 
@@ -82,6 +82,7 @@ const AccessRuleScreen = ({route}) => {
   return (
     <AdminScreen
       serverId={serverId}
+      channelId={channelId}
       isAllowed={session => getChannelRights(session, channelId).canEditAccess}
       title={t(entry ? 'admin.rule.editTitle' : 'admin.rule.newTitle')}
       footer={
@@ -100,6 +101,7 @@ const AccessRuleScreen = ({route}) => {
                 <SubjectPickerSheet
                   serverId={serverId}
                   groupNames={groupNames}
+                  selectedGroup={draft.group}
                   onPick={updateDraft}
                 />,
               )
@@ -118,13 +120,13 @@ const AccessRuleScreen = ({route}) => {
           onChange={scopeName => updateDraft(SCOPES[scopeName])}
         />
       </Section>
-      <AppText variant="secondary" color="secondaryText">
-        {t('admin.rule.inheritExplanation')}
-      </AppText>
-      {sections.map(([sectionName, permissionNames]) => (
+      {sections.map(([sectionName, permissionNames], index) => (
         <Section
           key={sectionName}
           title={t(`admin.permissionSections.${sectionName}`)}>
+          {index === 0 && (
+            <SectionIntro text={t('admin.rule.inheritExplanation')} />
+          )}
           <Card isList>
             {permissionNames.map(name => (
               <PermissionRow

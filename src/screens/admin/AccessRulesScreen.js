@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
@@ -9,6 +8,7 @@ import {ROOT_CHANNEL_ID} from '../../mumble/constants';
 import AdminScreen from './AdminScreen';
 import ChannelPasswordRow from './ChannelPasswordRow';
 import RuleCard from './RuleCard';
+import SectionIntro from './SectionIntro';
 import useAcl from './useAcl';
 
 const AccessRulesScreen = ({navigation, route}) => {
@@ -77,9 +77,7 @@ const AccessRulesScreen = ({navigation, route}) => {
             </Card>
           </Section>
           <Section title={t('admin.rules.title')}>
-            <AppText variant="secondary" color="secondaryText">
-              {t('admin.rules.explanation')}
-            </AppText>
+            <SectionIntro text={t('admin.rules.explanation')} />
             {acl.inheritsEntries &&
               inheritedEntries.map(entry => (
                 <RuleCard key={entry.key} entry={entry} />

@@ -4,7 +4,6 @@ import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
 import SheetHeader from '../../components/SheetHeader';
 import {useSheet} from '../../context/SheetContext';
-import {useTheme} from '../../context/ThemeContext';
 import {useSession} from '../../hooks/useSessions';
 import {ROOT_CHANNEL_ID} from '../../mumble/constants';
 import {getChannelRights, getServerRights} from '../../utils/adminRights';
@@ -19,7 +18,6 @@ const AdminChannelsScreen = ({navigation, route}) => {
   const {serverId} = route.params;
   const {t} = useTranslation();
   const {showSheet} = useSheet();
-  const {isLargeText} = useTheme();
   const allRows = useChannelRows(serverId);
   const rows = useSession(serverId, session =>
     allRows.filter(({channel}) => {
@@ -34,10 +32,9 @@ const AdminChannelsScreen = ({navigation, route}) => {
 
   const renderRow = ({channel, location}) => {
     const isRoot = channel.id === ROOT_CHANNEL_ID;
-    const icon = isRoot ? 'home' : 'pound';
     return (
       <ListRow
-        icon={isLargeText ? null : icon}
+        icon={isRoot ? 'home' : 'pound'}
         title={channel.name}
         subtitle={isRoot ? t('admin.channel.root') : location}
         right={

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import IconBadge from '../../components/IconBadge';
 import ListRow from '../../components/ListRow';
+import {useTheme} from '../../context/ThemeContext';
 import {useServer} from '../../hooks/useServers';
 import {useSession} from '../../hooks/useSessions';
 import {ROOT_CHANNEL_ID} from '../../mumble/constants';
@@ -24,14 +25,13 @@ const TOOLS = [
 const AdminHubScreen = ({navigation, route}) => {
   const {serverId} = route.params;
   const {t} = useTranslation();
+  const {isLargeText, isWide} = useTheme();
   const server = useServer(serverId);
   const rights = useSession(serverId, getServerRights);
-  const summary = useSession(serverId, ({users, channels}) =>
-    [
-      t('admin.hub.riderCount', {count: users.size}),
-      t('admin.hub.channelCount', {count: channels.size}),
-    ].join(' · '),
-  );
+  const counts = useSession(serverId, ({users, channels}) => [
+    t('admin.hub.riderCount', {count: users.size}),
+    t('admin.hub.channelCount', {count: channels.size}),
+  ]);
 
   return (
     <AdminScreen
@@ -40,9 +40,9 @@ const AdminHubScreen = ({navigation, route}) => {
       title={t('admin.hub.title')}>
       <Card isList outline="success">
         <ListRow
-          left={<IconBadge icon="shield-crown" tone="success" />}
+          left={<IconBadge icon="shield-crown" tone="success" size={44} />}
           title={server?.label}
-          subtitle={summary}
+          subtitle={counts?.join(isLargeText && !isWide ? '\n' : ' · ')}
         />
       </Card>
       <Card isList>

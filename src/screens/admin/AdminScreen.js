@@ -8,19 +8,30 @@ import Screen from '../../components/Screen';
 import {useSession} from '../../hooks/useSessions';
 import describeError from '../../utils/describeError';
 
-const OBSTACLE_ICONS = {offline: 'wifi-off', denied: 'lock'};
+const OBSTACLE_ICONS = {offline: 'wifi-off', denied: 'lock', deleted: 'delete'};
 
 /**
  * The frame of an admin screen. Its children show only while connected, `isAllowed(session)` holds and
  * the optional `query` has data, so a screen keeps the state of its form above this component.
+ * `channelId` is the channel that the screen depends on, if any.
  */
-const AdminScreen = ({serverId, isAllowed, query, title, ...screenProps}) => {
+const AdminScreen = ({
+  serverId,
+  channelId,
+  isAllowed,
+  query,
+  title,
+  ...screenProps
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const access =
     useSession(serverId, session => {
       if (session.state !== 'connected') {
         return 'offline';
+      }
+      if (channelId !== undefined && !session.channels.has(channelId)) {
+        return 'deleted';
       }
       return isAllowed(session) ? 'allowed' : 'denied';
     }) ?? 'offline';

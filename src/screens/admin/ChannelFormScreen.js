@@ -83,6 +83,7 @@ const ChannelFormScreen = ({route}) => {
   return (
     <AdminScreen
       serverId={serverId}
+      channelId={isNew ? parentId : channelId}
       isAllowed={isAllowed}
       title={t(isNew ? 'admin.channel.new' : 'admin.channel.edit')}
       footer={

@@ -6,6 +6,7 @@ import ListRow from '../../components/ListRow';
 import SheetHeader from '../../components/SheetHeader';
 import TextField from '../../components/TextField';
 import {useSheet} from '../../context/SheetContext';
+import {ROOT_CHANNEL_ID} from '../../mumble/constants';
 import {filterByText} from './SearchableList';
 import useChannelRows from './useChannelRows';
 
@@ -35,7 +36,7 @@ const ChannelPickerSheet = ({serverId, title, isOffered, onPick}) => {
         {matches.slice(0, MAX_ROW_COUNT).map(({channel, location}) => (
           <ListRow
             key={channel.id}
-            icon="pound"
+            icon={channel.id === ROOT_CHANNEL_ID ? 'home' : 'pound'}
             title={channel.name}
             subtitle={location}
             right={null}

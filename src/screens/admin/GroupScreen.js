@@ -31,7 +31,17 @@ const GroupScreen = ({navigation, route}) => {
   if (!group) {
     return (
       <AdminScreen {...screenProps} title={name}>
-        <EmptyState icon="account-group" title={t('admin.group.gone')} />
+        <EmptyState
+          icon="account-group"
+          tone="warning"
+          title={t('admin.group.gone')}
+          message={t('admin.group.goneMessage')}>
+          <Button
+            variant="secondary"
+            label={t('admin.goBack')}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
       </AdminScreen>
     );
   }
@@ -83,8 +93,9 @@ const GroupScreen = ({navigation, route}) => {
     }
   };
 
-  const renderSwitch = field => (
+  const renderSwitch = (field, icon) => (
     <SwitchRow
+      icon={icon}
       title={t(`admin.group.${field}`)}
       disabled={query.isWriting}
       value={group[field]}
@@ -135,8 +146,9 @@ const GroupScreen = ({navigation, route}) => {
         </Card>
       </Section>
       <Card isList>
-        {group.isInherited && renderSwitch('inheritsMembers')}
-        {renderSwitch('isInheritable')}
+        {group.isInherited &&
+          renderSwitch('inheritsMembers', 'account-arrow-down')}
+        {renderSwitch('isInheritable', 'file-tree')}
         {!group.isInherited && (
           <ListRow
             icon="delete"

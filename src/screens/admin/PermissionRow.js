@@ -5,7 +5,7 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Touchable from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
-import {radii, sizes} from '../../theme';
+import {radii, sizes, spacing} from '../../theme';
 
 export const STATE_STYLES = {
   deny: {icon: 'close', color: 'danger', tint: 'dangerTint'},
@@ -42,7 +42,7 @@ const PermissionRow = ({name, state, onChange}) => {
           isSelected && selectedStyle,
         ]}>
         <Icon name={icon} size={20} color={foreground} />
-        <AppText variant="caption" color={foreground} maxScale={1.3}>
+        <AppText variant="caption" color={foreground} maxScale={1.7}>
           {label}
         </AppText>
       </Touchable>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  wideSegment: {minWidth: 88},
+  wideSegment: {minWidth: 88, paddingVertical: spacing.xs},
 });
 
 export default PermissionRow;

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
-import Pill from '../../components/Pill';
 import SheetHeader from '../../components/SheetHeader';
 import {useSheet} from '../../context/SheetContext';
 import useConfirm from '../../hooks/useConfirm';
@@ -81,14 +81,14 @@ const RegistrationRow = ({serverId, user, onPress}) => {
       left={<Avatar name={user.name} />}
       title={user.name}
       subtitle={
-        !isOnline &&
-        user.lastSeenAt &&
-        t('admin.registrations.lastSeen', {date: new Date(user.lastSeenAt)})
-      }
-      right={
         isOnline ? (
-          <Pill tone="success" label={t('admin.registrations.online')} />
-        ) : undefined
+          <AppText variant="secondaryStrong" color="success">
+            {t('admin.registrations.online')}
+          </AppText>
+        ) : (
+          user.lastSeenAt &&
+          t('admin.registrations.lastSeen', {date: new Date(user.lastSeenAt)})
+        )
       }
       onPress={onPress}
     />

@@ -6,6 +6,7 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
+import {useTheme} from '../../context/ThemeContext';
 import {spacing} from '../../theme';
 import {getPermissionNames, getScopeName} from '../../utils/aclRules';
 import describeSubject from './describeSubject';
@@ -30,6 +31,8 @@ const PermissionSummary = ({entry, state}) => {
 /** An inherited entry is read-only. `moves` is `{canMoveUp, canMoveDown, onMove}` where order matters. */
 const RuleCard = ({entry, moves, onPress}) => {
   const {t} = useTranslation();
+  const {isLargeText, isWide} = useTheme();
+  const isStacked = isLargeText && !isWide;
   const subject = describeSubject(entry, t);
 
   return (
@@ -42,8 +45,8 @@ const RuleCard = ({entry, moves, onPress}) => {
         }
         onPress={onPress}
       />
-      <View style={styles.body}>
-        <View style={[styles.fill, styles.summaries]}>
+      <View style={!isStacked && styles.body}>
+        <View style={[styles.summaries, !isStacked && styles.fill]}>
           <PermissionSummary entry={entry} state="allow" />
           <PermissionSummary entry={entry} state="deny" />
           {entry.grant === 0 && entry.deny === 0 && (
@@ -53,7 +56,7 @@ const RuleCard = ({entry, moves, onPress}) => {
           )}
         </View>
         {moves && (
-          <>
+          <View style={styles.moves}>
             <IconButton
               icon="arrow-up"
               label={t('admin.rules.moveUp', subject)}
@@ -65,9 +68,8 @@ const RuleCard = ({entry, moves, onPress}) => {
               label={t('admin.rules.moveDown', subject)}
               disabled={!moves.canMoveDown}
               onPress={() => moves.onMove(1)}
-              style={styles.lastButton}
             />
-          </>
+          </View>
         )}
       </View>
     </Card>
@@ -80,7 +82,11 @@ const styles = StyleSheet.create({
   summaries: {gap: spacing.xs},
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   fill: {flex: 1},
-  lastButton: {marginRight: -spacing.md},
+  moves: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginRight: -spacing.md,
+  },
 });
 
 export default RuleCard;

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import TextField from '../../components/TextField';
@@ -50,7 +51,13 @@ const SearchableList = ({items, getKey, getText, renderRow, emptyState}) => {
         )}
         maintainVisibleContentPosition={{disabled: true}}
         ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('admin.noMatch')} />
+          <EmptyState icon="magnify" title={t('admin.noMatch')}>
+            <Button
+              variant="secondary"
+              label={t('admin.clearSearch')}
+              onPress={() => setQuery('')}
+            />
+          </EmptyState>
         }
       />
     </>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ListRow from '../../components/ListRow';
+import RadioRow from '../../components/RadioRow';
 import SheetHeader from '../../components/SheetHeader';
 import {useSheet} from '../../context/SheetContext';
 import {BUILT_IN_GROUPS} from '../../utils/aclRules';
@@ -11,7 +12,7 @@ import TextPromptSheet from './TextPromptSheet';
 const createGroupSubject = group => ({userId: null, userName: null, group});
 
 /** Calls `onPick({userId, userName, group})`. */
-const SubjectPickerSheet = ({serverId, groupNames, onPick}) => {
+const SubjectPickerSheet = ({serverId, groupNames, selectedGroup, onPick}) => {
   const {t} = useTranslation();
   const {showSheet, hideSheet} = useSheet();
   const groups = [...new Set([...BUILT_IN_GROUPS, ...groupNames])];
@@ -20,17 +21,19 @@ const SubjectPickerSheet = ({serverId, groupNames, onPick}) => {
     <>
       <SheetHeader title={t('admin.rule.whoTitle')} />
       <View>
-        {groups.map(createGroupSubject).map(subject => (
-          <ListRow
-            key={subject.group}
-            {...describeSubject(subject, t)}
-            right={null}
-            onPress={() => {
-              onPick(subject);
-              hideSheet();
-            }}
-          />
-        ))}
+        <View role="radiogroup" aria-label={t('admin.rule.who')}>
+          {groups.map(createGroupSubject).map(subject => (
+            <RadioRow
+              key={subject.group}
+              {...describeSubject(subject, t)}
+              isSelected={subject.group === selectedGroup}
+              onPress={() => {
+                onPick(subject);
+                hideSheet();
+              }}
+            />
+          ))}
+        </View>
         <ListRow
           icon="account"
           title={t('admin.rule.oneRider')}

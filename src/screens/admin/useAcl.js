@@ -17,6 +17,6 @@ export default function useAcl({serverId, channelId}) {
     acl: query.data,
     query,
     channelName,
-    screenProps: {serverId, isAllowed, query},
+    screenProps: {serverId, channelId, isAllowed, query},
   };
 }
