@@ -236,3 +236,11 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
+
+test('names the next step for a link with an invalid field', async () => {
+  const app = await renderApplication();
+
+  await receiveUrl(app, 'mumble://example.org:70000');
+
+  expect(screen.getByText(/Ask the sender for a new link/)).toBeOnTheScreen();
+});

@@ -80,9 +80,17 @@ export default {
   scan: openScanner,
   async 'scan-foreign-code'(preview) {
     await openScanner(preview);
-    await preview.evaluate(({controls}) =>
-      controls.camera.showCode('https://example.org/menu'),
-    );
+    // The message expires unless the code stays in view.
+    await preview.evaluate(({controls}) => {
+      setInterval(
+        () => controls.camera.showCode('https://example.org/menu'),
+        100,
+      );
+    });
+  },
+  async 'scan-camera-failed'(preview) {
+    await openScanner(preview);
+    await preview.evaluate(({controls}) => controls.camera.fail());
   },
   async 'scan-denied'(preview) {
     await preview.evaluate(({services}) =>
@@ -111,6 +119,15 @@ export default {
     await preview.navigate('Share', {serverId});
     await preview.press('Include password');
     await preview.findElement('Share its proxy too').scrollIntoViewIfNeeded();
+  },
+  async 'share-too-long'(preview) {
+    const {id} = await addProxy(preview, {
+      username: 'ü'.repeat(120),
+      password: 'ü'.repeat(120),
+    });
+    await preview.navigate('Share', {proxyId: id});
+    await preview.press('Include username and password');
+    await preview.waitForText('too long for a QR code');
   },
   async 'share-proxy'(preview) {
     const {id} = await addProxy(preview);

@@ -19,8 +19,11 @@ const DirectoryRow = ({entry, pingStore}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const result = useStore(pingStore, state => state.results.get(entry));
-  const {isLargeText} = useTheme();
-  const country = (isLargeText && entry.countryCode) || entry.country;
+  const {isLargeText, isWide} = useTheme();
+  const isCrowded = isLargeText && !isWide;
+  // The three pills share one line.
+  const pillScale = isCrowded ? 1.25 : undefined;
+  const country = (isCrowded && entry.countryCode) || entry.country;
   const address = formatAddress(entry);
   const {host, port, name} = entry;
   const openServerForm = () =>
@@ -34,15 +37,20 @@ const DirectoryRow = ({entry, pingStore}) => {
       onPress={openServerForm}
       style={styles.row}>
       <Card style={styles.card}>
-        <AppText variant="cardTitle" numberOfLines={1}>
+        <AppText variant="cardTitle" maxScale={1.5} numberOfLines={1}>
           {name}
         </AppText>
-        <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
+        <AppText
+          variant="secondary"
+          color="secondaryText"
+          maxScale={1.5}
+          numberOfLines={1}>
           {address}
         </AppText>
         <View style={styles.pills}>
           <Pill
             icon="map-marker"
+            maxScale={pillScale}
             label={country || t('sharing.directory.unknownCountry')}
             style={styles.country}
           />
@@ -50,6 +58,7 @@ const DirectoryRow = ({entry, pingStore}) => {
             <>
               <Pill
                 icon="signal-cellular-3"
+                maxScale={pillScale}
                 tone={result.pingMs <= MAX_GOOD_PING_MS ? 'success' : 'neutral'}
                 label={t('sharing.directory.ping', {
                   pingMs: Math.round(result.pingMs),
@@ -57,6 +66,7 @@ const DirectoryRow = ({entry, pingStore}) => {
               />
               <Pill
                 icon="account-multiple"
+                maxScale={pillScale}
                 label={`${result.userCount} / ${result.maxUserCount}`}
               />
             </>
@@ -64,6 +74,7 @@ const DirectoryRow = ({entry, pingStore}) => {
           {result === null && (
             <Pill
               icon="signal-cellular-outline"
+              maxScale={pillScale}
               label={t('sharing.directory.noPing')}
             />
           )}

@@ -59,6 +59,7 @@ const ExportSheet = () => {
         control={control}
         name="password"
         label={t('sharing.identity.filePassword')}
+        hint={t('sharing.identity.passwordHint')}
         isSecret
         returnKeyType="next"
         onSubmitEditing={() => setFocus('repeatedPassword')}

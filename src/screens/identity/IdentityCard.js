@@ -24,7 +24,7 @@ const IdentityCard = ({description}) => {
           date: expiryDate,
         })}
       />
-      <AppText color="secondaryText">
+      <AppText variant="secondary" color="secondaryText">
         {t('sharing.identity.explanation')}
       </AppText>
       <Section title={t('sharing.identity.sha1')}>

@@ -5,20 +5,21 @@ import {radii, spacing} from '../../theme';
 
 /** Shows `fields`, each `{label, value, color}`, and leaves out those without a value. */
 const FieldTable = ({fields}) => {
-  const {colors, isLargeText} = useTheme();
+  const {colors, isLargeText, isWide} = useTheme();
+  const isStacked = isLargeText && !isWide;
   return (
     <View style={[styles.table, {backgroundColor: colors.raised}]}>
       {fields
         .filter(field => field.value)
         .map(({label, value, color}) => (
-          <View key={label} accessible style={!isLargeText && styles.row}>
+          <View key={label} accessible style={!isStacked && styles.row}>
             <AppText variant="secondary" color="secondaryText">
               {label}
             </AppText>
             <AppText
               variant="secondaryStrong"
               color={color}
-              style={!isLargeText && styles.value}>
+              style={!isStacked && styles.value}>
               {value}
             </AppText>
           </View>

@@ -8,6 +8,16 @@ import describeError from '../../utils/describeError';
 import {parseImportableLink} from '../../utils/linkImport';
 import LinkSheet from './LinkSheet';
 
+/** These errors' messages also serve typed addresses, so they name no next step for a received link. */
+const FIELD_ERROR_CODES = ['invalidHost', 'invalidPort', 'invalidProxyType'];
+
+function describeLinkError(error, t) {
+  const reason = describeError(error, t);
+  return FIELD_ERROR_CODES.includes(error.code)
+    ? t('sharing.link.brokenMessage', {reason})
+    : reason;
+}
+
 /** Shows the confirmation sheet for the link that launched the app, and for each later one. */
 const IncomingLinkHost = () => {
   const {t} = useTranslation();
@@ -24,7 +34,7 @@ const IncomingLinkHost = () => {
             icon="link-off"
             tone="danger"
             title={t('sharing.link.broken')}
-            message={describeError(error, t)}
+            message={describeLinkError(error, t)}
           />
           <Button
             variant="secondary"

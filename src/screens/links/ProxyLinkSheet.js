@@ -11,6 +11,7 @@ import {findSavedProxy, saveProxyLink} from '../../utils/linkImport';
 import {formatAddress} from '../../utils/address';
 import {PROXY_ICON} from '../../utils/proxyText';
 import FieldTable from './FieldTable';
+import WrappingAddress from './WrappingAddress';
 
 const ProxyLinkSheet = ({link, onSaved}) => {
   const {t} = useTranslation();
@@ -53,7 +54,10 @@ const ProxyLinkSheet = ({link, onSaved}) => {
             label: t('sharing.fields.type'),
             value: t(`proxies.types.${link.type}`),
           },
-          {label: t('sharing.fields.address'), value: formatAddress(link)},
+          {
+            label: t('sharing.fields.address'),
+            value: <WrappingAddress text={formatAddress(link)} />,
+          },
           {label: t('sharing.fields.username'), value: link.username},
           {
             label: t('sharing.fields.password'),
@@ -68,11 +72,12 @@ const ProxyLinkSheet = ({link, onSaved}) => {
         ]}
       />
       <SwitchRow
-        title={t('sharing.link.useForAll')}
-        subtitle={t('sharing.link.useForAllHint', {
-          context: otherGlobalProxy && 'replacing',
-          name: otherGlobalProxy?.label,
-        })}
+        title={t('proxies.applyToAll')}
+        subtitle={
+          otherGlobalProxy
+            ? t('proxies.applyToAllReplaces', {name: otherGlobalProxy.label})
+            : t('sharing.link.applyLaterHint')
+        }
         value={isGlobal}
         onChange={setIsGlobal}
       />

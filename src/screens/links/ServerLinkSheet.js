@@ -26,6 +26,7 @@ import {GLOBAL_PROXY_ID, serverFormSchema} from '../../utils/schemas';
 import useProxies from '../../hooks/useProxies';
 import FieldTable from './FieldTable';
 import PinConflict from './PinConflict';
+import WrappingAddress from './WrappingAddress';
 
 const usernameSchema = serverFormSchema.pick({username: true});
 
@@ -108,14 +109,21 @@ const ServerLinkSheet = ({link, onSaved}) => {
 
   return (
     <>
-      <SheetHeader
-        icon="account-multiple-plus"
-        title={name}
-        message={t(`sharing.link.serverMessage.${getStateKey()}`)}
-      />
+      {conflicts.hasPinConflict ? (
+        <SheetHeader icon="shield-alert" tone="danger" title={name} />
+      ) : (
+        <SheetHeader
+          icon="account-multiple-plus"
+          title={name}
+          message={t(`sharing.link.serverMessage.${getStateKey()}`)}
+        />
+      )}
       <FieldTable
         fields={[
-          {label: t('sharing.fields.address'), value: formatAddress(link)},
+          {
+            label: t('sharing.fields.address'),
+            value: <WrappingAddress text={formatAddress(link)} />,
+          },
           {
             label: t('sharing.fields.channel'),
             value: link.channelPath.join(' › '),

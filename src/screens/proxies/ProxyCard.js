@@ -15,6 +15,7 @@ import {useServers} from '../../hooks/useServers';
 import {usesProxy} from '../../storage/createProxies';
 import {sizes, spacing} from '../../theme';
 import {PROXY_ICON, formatProxySummary} from '../../utils/proxyText';
+import WrappingAddress from '../links/WrappingAddress';
 import DeleteProxySheet from './DeleteProxySheet';
 import useConfirmDirect from './useConfirmDirect';
 
@@ -27,7 +28,7 @@ const ProxyCard = ({proxy}) => {
   const confirmDirect = useConfirmDirect();
   const servers = useServers().filter(server => usesProxy(server, proxy));
   const {id: proxyId, label, isGlobal, voiceViaProxy} = proxy;
-  const summary = formatProxySummary(proxy, t);
+  const summary = <WrappingAddress text={formatProxySummary(proxy, t)} />;
 
   const editAction = {
     icon: 'pencil',
@@ -81,11 +82,15 @@ const ProxyCard = ({proxy}) => {
       onPress={editAction.onPress}
       onLongPress={showActions}>
       <Card outline={isGlobal ? 'accent' : undefined}>
-        <View style={styles.names}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+        <View>
+          <AppText
+            variant="cardTitle"
+            maxScale={1.5}
+            numberOfLines={2}
+            style={styles.name}>
             {label}
           </AppText>
-          <AppText variant="secondary" color="secondaryText" numberOfLines={3}>
+          <AppText variant="secondary" color="secondaryText" maxScale={1.5}>
             {summary}
           </AppText>
         </View>
@@ -111,7 +116,7 @@ const ProxyCard = ({proxy}) => {
 };
 
 const styles = StyleSheet.create({
-  names: {marginRight: sizes.control - spacing.sm},
+  name: {marginRight: sizes.control - spacing.sm},
   pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   more: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 });

@@ -9,6 +9,7 @@ import Section from '../../components/Section';
 import useProxies from '../../hooks/useProxies';
 import {formatProxySummary, PROXY_ICON} from '../../utils/proxyText';
 import {GLOBAL_PROXY_ID} from '../../utils/schemas';
+import WrappingAddress from '../links/WrappingAddress';
 
 function getOptions(proxies, t) {
   const globalProxy = proxies.find(proxy => proxy.isGlobal);
@@ -31,7 +32,7 @@ function getOptions(proxies, t) {
       proxyId: proxy.id,
       icon: PROXY_ICON,
       title: proxy.label,
-      subtitle: formatProxySummary(proxy, t),
+      subtitle: <WrappingAddress text={formatProxySummary(proxy, t)} />,
     })),
   ];
 }

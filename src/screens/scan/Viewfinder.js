@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     overflow: 'hidden',
   },
-  target: {flex: 1, margin: spacing.xl},
-  corners: {position: 'absolute', width: '100%', height: '100%'},
+  target: {flex: 1, alignItems: 'center', margin: spacing.xl},
+  corners: {position: 'absolute', width: '100%', maxWidth: 360, height: '100%'},
 });
 
 export default Viewfinder;

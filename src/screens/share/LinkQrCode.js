@@ -7,7 +7,7 @@ import {radii, spacing} from '../../theme';
 
 // A denser code is too fine for one phone to read from another.
 const MAX_LINK_LENGTH = 1200;
-const MAX_SIZE = 480;
+export const MAX_QR_SIZE = 480;
 const RESERVED_HEIGHT = 104;
 const QUIET_ZONE_RATIO = 0.1;
 
@@ -16,13 +16,17 @@ const LinkQrCode = ({link, label}) => {
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
   const size = Math.min(
-    MAX_SIZE,
+    MAX_QR_SIZE,
     width - 2 * spacing.lg,
     height - RESERVED_HEIGHT,
   );
 
   if (link.length > MAX_LINK_LENGTH) {
-    return <Banner icon="qrcode-remove" message={t('sharing.share.tooLong')} />;
+    return (
+      <View style={[styles.frame, {width: size}]}>
+        <Banner icon="qrcode-remove" message={t('sharing.share.tooLong')} />
+      </View>
+    );
   }
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>

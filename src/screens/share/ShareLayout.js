@@ -9,7 +9,8 @@ import {useTheme} from '../../context/ThemeContext';
 import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
 import {spacing} from '../../theme';
-import LinkQrCode from './LinkQrCode';
+import WrappingAddress from '../links/WrappingAddress';
+import LinkQrCode, {MAX_QR_SIZE} from './LinkQrCode';
 
 /** Offers `link` as a QR code, by the share sheet and by copy. The children are its options. */
 const ShareLayout = ({title, name, description, link, children}) => {
@@ -26,15 +27,16 @@ const ShareLayout = ({title, name, description, link, children}) => {
 
   return (
     <Screen title={title}>
-      <View style={[styles.column, isShort && styles.sideBySide]}>
+      <View
+        style={[styles.column, isShort ? styles.sideBySide : styles.stacked]}>
         <LinkQrCode link={link} label={t('sharing.share.qrLabel', {name})} />
         <View style={[styles.column, isShort && styles.fill]}>
           <View>
             <AppText variant="heading" align="center">
               {name}
             </AppText>
-            <AppText color="secondaryText" align="center">
-              {description}
+            <AppText color="secondaryText" align="center" maxScale={1.5}>
+              <WrappingAddress text={description} />
             </AppText>
           </View>
           <TileRow>
@@ -58,6 +60,7 @@ const ShareLayout = ({title, name, description, link, children}) => {
 
 const styles = StyleSheet.create({
   column: {gap: spacing.md},
+  stacked: {width: '100%', maxWidth: MAX_QR_SIZE, alignSelf: 'center'},
   sideBySide: {flexDirection: 'row', gap: spacing.xl},
   fill: {flex: 1},
 });
