@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ const RecoveryScreen = ({error, onReset}) => {
   const {colors} = useTheme();
   const {call, sessions} = useApplication().client;
   const isInCall = useStore(call.store, state => state.isActive);
+  const [showsDetails, setShowsDetails] = useState(false);
   return (
     <SafeAreaView style={[styles.fill, {backgroundColor: colors.background}]}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -34,19 +36,27 @@ const RecoveryScreen = ({error, onReset}) => {
           {isInCall && (
             <Button
               variant="danger"
+              size="rideControl"
               icon="phone-hangup"
               label={t('talk.disconnect')}
               onPress={() => sessions.disconnectAll()}
             />
           )}
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            align="center"
-            numberOfLines={4}
-            selectable>
-            {error.message}
-          </AppText>
+          {showsDetails ? (
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              align="center"
+              selectable>
+              {error.message}
+            </AppText>
+          ) : (
+            <Button
+              variant="plain"
+              label={t('settings.showErrorDetails')}
+              onPress={() => setShowsDetails(true)}
+            />
+          )}
         </EmptyState>
       </ScrollView>
     </SafeAreaView>

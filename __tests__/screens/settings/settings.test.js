@@ -59,6 +59,17 @@ describe('after a render error', () => {
     );
   });
 
+  test('the error message shows only on request', async () => {
+    const app = await renderApplication();
+    await app.connect();
+    await causeRenderError(app);
+    expect(screen.queryByText(/not valid as a React child/)).toBeNull();
+
+    await app.press('Show details');
+
+    expect(screen.getByText(/not valid as a React child/)).toBeOnTheScreen();
+  });
+
   test('Reload brings the screens back', async () => {
     const app = await renderApplication();
     await app.connect();

@@ -10,6 +10,10 @@ export default {
     await preview.navigate('Tabs', {screen: 'Settings'});
     await preview.press('Floating controls');
   },
+  async links(preview) {
+    await preview.press('Settings');
+    await preview.findElement('Proxies').scrollIntoViewIfNeeded();
+  },
   about: preview => preview.navigate('About'),
   privacy: preview => preview.navigate('Privacy'),
   licences: preview => preview.navigate('Licences'),

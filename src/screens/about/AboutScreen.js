@@ -10,7 +10,7 @@ import {spacing} from '../../theme';
 import Statements from './Statements';
 
 const STATEMENT_ICONS = {
-  free: 'open-source-initiative',
+  free: 'code-tags',
   servers: 'server-network',
   independent: 'scale-balance',
   safety: 'racing-helmet',

@@ -10,6 +10,7 @@ import Section from '../../components/Section';
 import SheetHeader from '../../components/SheetHeader';
 import VirtualList from '../../components/VirtualList';
 import {useSheet} from '../../context/SheetContext';
+import {useTheme} from '../../context/ThemeContext';
 import useOpenUrl from '../../hooks/useOpenUrl';
 import {spacing} from '../../theme';
 
@@ -18,25 +19,30 @@ const ROW_HEIGHT = 58;
 const LicenceRow = ({name, license, url, text}) => {
   const {t} = useTranslation();
   const {showSheet} = useSheet();
+  const {colors} = useTheme();
   const openUrl = useOpenUrl();
   const showText = () =>
     showSheet(
       <>
         <SheetHeader title={name} message={license} />
-        {text && (
-          <AppText variant="secondary" selectable>
-            {text}
-          </AppText>
-        )}
         <Button
           variant="secondary"
           icon="open-in-new"
           label={t('settings.licences.website')}
           onPress={() => openUrl(url)}
         />
+        {text && (
+          <AppText variant="secondary" selectable>
+            {text}
+          </AppText>
+        )}
       </>,
     );
-  return <ListRow title={name} subtitle={license} onPress={showText} />;
+  return (
+    <View style={[styles.row, {borderColor: colors.border}]}>
+      <ListRow title={name} subtitle={license} onPress={showText} />
+    </View>
+  );
 };
 
 const renderLicence = licence => <LicenceRow {...licence} />;
@@ -72,7 +78,11 @@ const LicencesScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.md},
+  header: {gap: spacing.xl, marginBottom: spacing.sm},
+  row: {
+    marginHorizontal: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
 });
 
 export default LicencesScreen;
