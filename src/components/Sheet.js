@@ -59,14 +59,14 @@ const Sheet = ({children, onDismiss}) => {
   }, [isOpen, onDismiss]);
 
   // The library repositions the sheet only when the sheet's own height changes. One
-  // point of padding forces that after a rotation, or Android's resize for the keyboard.
-  const [extraPadding, setExtraPadding] = useState(0);
+  // point of height forces that after a rotation, or Android's resize for the keyboard.
+  const [extraHeight, setExtraHeight] = useState(0);
 
   return (
     <>
       <View
         style={styles.windowProbe}
-        onLayout={() => setExtraPadding(padding => 1 - padding)}
+        onLayout={() => setExtraHeight(previous => 1 - previous)}
       />
       <ActionSheet
         closeOnPressBack={false}
@@ -86,13 +86,13 @@ const Sheet = ({children, onDismiss}) => {
         <ScrollView
           key={lastContent?.key}
           keyboardShouldPersistTaps="handled"
-          style={!isShort && {maxHeight}}>
+          style={!isShort && {maxHeight: maxHeight + extraHeight}}>
           <View
             role="dialog"
             onAccessibilityEscape={onDismiss}
             style={[
               styles.content,
-              {paddingBottom: spacing.lg + extraPadding},
+              {paddingBottom: spacing.lg + extraHeight},
               !isOpen && styles.closing,
             ]}>
             {lastContent}
