@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import {useTheme} from '../context/ThemeContext';
-import TalkBar from '../screens/talk/TalkBar';
 import {radii, sizes, spacing} from '../theme';
 
 const TAB_ICONS = {
@@ -38,8 +38,9 @@ const Tab = ({name, isSelected, onPress}) => {
 };
 
 /** Below the talk bar in a narrow window, and a side rail in a wide one. */
-const TabBar = ({state, navigation, insets}) => {
+const TabBar = ({state, navigation}) => {
   const {colors, isWide} = useTheme();
+  const insets = useSafeAreaInsets();
   const insetStyle = isWide
     ? {
         paddingTop: insets.top + spacing.sm,
@@ -47,26 +48,23 @@ const TabBar = ({state, navigation, insets}) => {
       }
     : {paddingBottom: insets.bottom + spacing.sm};
   return (
-    <>
-      {!isWide && <TalkBar />}
-      <View
-        role="tablist"
-        style={[
-          styles.bar,
-          isWide ? styles.sideBar : styles.bottomBar,
-          {backgroundColor: colors.surface, borderColor: colors.border},
-          insetStyle,
-        ]}>
-        {state.routes.map(({key, name}, index) => (
-          <Tab
-            key={key}
-            name={name}
-            isSelected={index === state.index}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-      </View>
-    </>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        isWide ? styles.sideBar : styles.bottomBar,
+        {backgroundColor: colors.surface, borderColor: colors.border},
+        insetStyle,
+      ]}>
+      {state.routes.map(({key, name}, index) => (
+        <Tab
+          key={key}
+          name={name}
+          isSelected={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
   );
 };
 
