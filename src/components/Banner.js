@@ -1,8 +1,9 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {radii, sizes, spacing, tones} from '../theme';
-import AppText from './AppText';
+import AppText, {MaxTextScaleContext} from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
@@ -22,12 +23,18 @@ const Banner = ({
   const {t} = useTranslation();
   const {colors, isLargeText, isWide, showsRowIcons} = useTheme();
   const {foreground, background} = tones[tone];
+  const isScaleCapped = useContext(MaxTextScaleContext) !== Infinity;
   const isActionBelow =
-    isLargeText || (!isWide && action?.label.length > MAX_INLINE_LABEL_LENGTH);
+    !isWide &&
+    ((isLargeText && !isScaleCapped) ||
+      action?.label.length > MAX_INLINE_LABEL_LENGTH);
   const actionButton = action && (
     <Touchable
       onPress={action.onPress}
-      style={[styles.action, isActionBelow && styles.actionBelow]}>
+      style={[
+        styles.action,
+        isActionBelow ? styles.actionBelow : styles.actionBeside,
+      ]}>
       <AppText variant="secondaryStrong" color={foreground} style={styles.link}>
         {action.label}
       </AppText>
@@ -74,7 +81,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     justifyContent: 'center',
   },
-  actionBelow: {alignSelf: 'flex-start', marginBottom: -spacing.md},
+  actionBeside: {alignItems: 'flex-end'},
+  actionBelow: {
+    alignSelf: 'flex-start',
+    marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
+  },
   link: {textDecorationLine: 'underline'},
   dismiss: {marginHorizontal: -spacing.md},
 });

@@ -20,6 +20,7 @@ const Button = ({
   size = 'button',
   isLoading = false,
   disabled = false,
+  maxScale,
   style,
   ...touchableProps
 }) => {
@@ -42,6 +43,7 @@ const Button = ({
         variant="bodyStrong"
         color={foreground}
         align="center"
+        maxScale={maxScale}
         style={styles.label}>
         {label}
       </AppText>

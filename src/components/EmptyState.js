@@ -6,18 +6,28 @@ import AppText from './AppText';
 import IconBadge from './IconBadge';
 
 const BADGE_SIZE = moderateScale(112, 0.3);
+const COLUMN_WIDTH = 400;
 
 /** Fills a screen that has nothing to show. The children are the next steps. */
 const EmptyState = ({icon, tone, title, message, children}) => {
-  const {isShort} = useTheme();
+  const {fontScale, isCompact, isLargeText, isShort} = useTheme();
+  // In a small window the badge makes room for the message and the next step.
+  const showsBadge = !(isCompact && isLargeText);
+  const columnStyle = [styles.column, {maxWidth: COLUMN_WIDTH * fontScale}];
   return (
-    <View style={[styles.container, isShort && styles.sideBySide]}>
-      <View style={[styles.column, styles.explanation]}>
-        <IconBadge
-          icon={icon}
-          tone={tone}
-          size={isShort ? BADGE_SIZE * 0.6 : BADGE_SIZE}
-        />
+    <View
+      style={[
+        styles.container,
+        isLargeText ? styles.unpadded : isShort && styles.sideBySide,
+      ]}>
+      <View style={[columnStyle, styles.explanation]}>
+        {showsBadge && (
+          <IconBadge
+            icon={icon}
+            tone={tone}
+            size={isCompact ? BADGE_SIZE * 0.6 : BADGE_SIZE}
+          />
+        )}
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
@@ -27,7 +37,7 @@ const EmptyState = ({icon, tone, title, message, children}) => {
           </AppText>
         )}
       </View>
-      {children && <View style={styles.column}>{children}</View>}
+      {children && <View style={columnStyle}>{children}</View>}
     </View>
   );
 };
@@ -40,8 +50,9 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.md,
   },
+  unpadded: {padding: 0},
   sideBySide: {flexDirection: 'row'},
-  column: {width: '100%', maxWidth: 400, flexShrink: 1, gap: spacing.md},
+  column: {width: '100%', flexShrink: 1, gap: spacing.md},
   explanation: {alignItems: 'center'},
 });
 

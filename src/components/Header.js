@@ -8,7 +8,7 @@ import IconButton from './IconButton';
 
 const Header = ({title, right, backIcon = 'chevron-left', onBack}) => {
   const {t} = useTranslation();
-  const {colors, isShort} = useTheme();
+  const {colors, isShort, isWide} = useTheme();
   const insets = useContentInsets();
   const verticalPadding = isShort ? spacing.xs : spacing.sm;
   const frameStyle = {
@@ -33,7 +33,7 @@ const Header = ({title, right, backIcon = 'chevron-left', onBack}) => {
         <AppText
           role="heading"
           variant="title"
-          maxScale={onBack ? 1 : undefined}
+          maxScale={onBack && !isWide ? 1 : undefined}
           numberOfLines={1}>
           {title}
         </AppText>

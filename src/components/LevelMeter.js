@@ -22,7 +22,11 @@ const Marker = ({percent, color, label, labelStyle}) => {
   const positionStyle = useAnimatedStyle(() => ({left: `${percent.value}%`}));
   return (
     <Animated.View
-      style={[styles.marker, {backgroundColor: colors[color]}, positionStyle]}>
+      style={[
+        styles.marker,
+        {backgroundColor: colors[color], borderColor: colors.surface},
+        positionStyle,
+      ]}>
       {label && (
         <AppText
           variant="caption"
@@ -85,12 +89,14 @@ const styles = StyleSheet.create({
   track: {height: 12, marginVertical: 4, borderRadius: radii.round},
   labelled: {marginBottom: 24},
   fill: {height: '100%', borderRadius: radii.round},
+  // The border separates a marker from a fill of the same lightness.
   marker: {
     position: 'absolute',
-    top: -4,
-    width: 3,
-    height: 20,
-    borderRadius: 2,
+    top: -5,
+    width: 6,
+    height: 22,
+    borderWidth: 1.5,
+    borderRadius: 3,
   },
   label: {position: 'absolute', top: 22, width: LABEL_WIDTH},
   floorLabel: {right: -4, textAlign: 'right'},

@@ -7,7 +7,7 @@ import Touchable from './Touchable';
 
 /**
  * A pressable row ends in a chevron unless `right` is given (`null` for nothing).
- * With large text, `right` moves below the text unless `isRightCompact`.
+ * With large text on a narrow screen, `right` moves below the text unless `isRightCompact`.
  */
 const ListRow = ({
   icon,
@@ -21,12 +21,12 @@ const ListRow = ({
   onPress,
   ...containerProps
 }) => {
-  const {isLargeText, showsRowIcons} = useTheme();
+  const {isLargeText, isWide, showsRowIcons} = useTheme();
   const Container = onPress ? Touchable : View;
-  const isRightBelow = isLargeText && !isRightCompact;
+  const isRightBelow = isLargeText && !isWide && !isRightCompact;
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
-      {icon ? showsRowIcons && <Icon name={icon} color={iconColor} /> : left}
+      {showsRowIcons && (icon ? <Icon name={icon} color={iconColor} /> : left)}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={color}>
           {title}

@@ -5,10 +5,12 @@ import AppText from './AppText';
 import IconBadge from './IconBadge';
 
 const SheetHeader = ({icon, tone, title, message}) => {
-  const {isShort} = useTheme();
+  const {isShort, showsRowIcons} = useTheme();
   return (
     <View style={styles.header}>
-      {icon && !isShort && <IconBadge icon={icon} tone={tone} />}
+      {icon && showsRowIcons && !isShort && (
+        <IconBadge icon={icon} tone={tone} />
+      )}
       <AppText role="heading" variant="heading">
         {title}
       </AppText>

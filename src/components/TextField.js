@@ -7,6 +7,8 @@ import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
+const MULTILINE_HEIGHT = 96;
+
 /** `isLabelHidden` keeps the label for screen readers only, as in a search field. */
 const TextField = ({
   label,
@@ -57,7 +59,10 @@ const TextField = ({
           }}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              {minHeight: MULTILINE_HEIGHT * fontScale},
+            ],
             {color: colors.text, fontSize: textVariants.body.size * fontScale},
           ]}
           {...inputProps}
@@ -104,7 +109,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {minHeight: 2 * sizes.control, textAlignVertical: 'top'},
+  multiline: {textAlignVertical: 'top'},
 });
 
 export default TextField;

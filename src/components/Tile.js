@@ -16,8 +16,8 @@ const Tile = ({
   style,
   ...touchableProps
 }) => {
-  const {colors, isLargeText} = useTheme();
-  const isTwoPerRow = isLargeText && !maxScale;
+  const {colors, isLargeText, isWide} = useTheme();
+  const isTwoPerRow = isLargeText && !isWide && !maxScale;
   const tone = tones[selectedTone];
   const foreground = isSelected ? tone.foreground : color;
   const colorStyle = {
@@ -31,6 +31,7 @@ const Tile = ({
         !icon && styles.labelOnly,
         isSelected && styles.selected,
         isTwoPerRow && styles.twoPerRow,
+        icon && isTwoPerRow && styles.topAligned,
         colorStyle,
         style,
       ]}
@@ -42,7 +43,7 @@ const Tile = ({
         align="center"
         maxScale={maxScale}
         numberOfLines={2}
-        style={isTwoPerRow && styles.insetLabel}>
+        style={[!icon && styles.soleLabel, isTwoPerRow && styles.insetLabel]}>
         {label}
       </AppText>
     </SpringTouchable>
@@ -66,6 +67,9 @@ const styles = StyleSheet.create({
   // The padding gives up the extra border width, so selection moves nothing.
   selected: {borderWidth: 2, paddingHorizontal: 0, paddingVertical: spacing.sm},
   twoPerRow: {flexBasis: '40%'},
+  // Keeps a row's icons level when only one label wraps.
+  topAligned: {justifyContent: 'flex-start'},
+  soleLabel: {marginHorizontal: spacing.xs},
   insetLabel: {marginHorizontal: spacing.sm},
 });
 
