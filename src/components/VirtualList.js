@@ -1,22 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../context/ThemeContext';
 import {spacing} from '../theme';
 import DeferredMount from './DeferredMount';
 
 /** Rows within this distance of the window stay mounted, and all of them render again when `data` changes. */
 const DRAW_DISTANCE = 120;
-
-const Row = ({estimatedHeight, children}) => {
-  const {fontScale} = useTheme();
-  return (
-    <DeferredMount
-      placeholder={<View style={{height: estimatedHeight * fontScale}} />}>
-      {children}
-    </DeferredMount>
-  );
-};
 
 /**
  * A FlashList whose rows mount in slices. FlashList lays out its first window in one task,
@@ -25,7 +14,10 @@ const Row = ({estimatedHeight, children}) => {
 const VirtualList = ({renderRow, estimatedRowHeight, ...listProps}) => {
   const renderItem = useCallback(
     ({item}) => (
-      <Row estimatedHeight={estimatedRowHeight}>{renderRow(item)}</Row>
+      <DeferredMount
+        placeholder={<View style={{height: estimatedRowHeight}} />}>
+        {renderRow(item)}
+      </DeferredMount>
     ),
     [estimatedRowHeight, renderRow],
   );

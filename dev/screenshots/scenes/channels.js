@@ -13,7 +13,7 @@ export async function joinSundayRide(preview) {
 
 export const letAnaSpeak = preview =>
   preview.evaluate(
-    ({controls}, host) => controls.fakeMumble.speak(host, 'Ana', 8000),
+    ({controls}, host) => controls.fakeMumble.speak(host, 'Ana', 20000),
     ALPINE_HOST,
   );
 
@@ -21,6 +21,12 @@ export const denyMicrophone = preview =>
   preview.evaluate(({services}) =>
     services.permissions.setStatus('microphone', 'blocked'),
   );
+
+export const dropServer = (preview, host) =>
+  preview.evaluate(({controls: {fakeMumble}}, value) => {
+    fakeMumble.setUnreachable(value, true);
+    fakeMumble.dropLink(value);
+  }, host);
 
 export default {
   'not-connected': preview => preview.press('Channels'),
@@ -68,6 +74,12 @@ export default {
     );
     await preview.connect();
     await preview.press('Channels');
+  },
+  async reconnecting(preview) {
+    await joinSundayRide(preview);
+    await preview.waitForText("You're here");
+    await dropServer(preview, ALPINE_HOST);
+    await preview.waitForText('Retry in');
   },
   async kicked(preview) {
     await preview.connect();

@@ -10,6 +10,8 @@ import UserRow from './UserRow';
 /** The rows that fit on a small phone's first screen. */
 const FIRST_SCREEN_ROW_COUNT = 6;
 const NO_ROWS = [];
+/** Leaves one row above the rider's channel, which shows that the list is scrolled. */
+const INITIAL_SCROLL_PARAMS = {viewOffset: -sizes.button};
 
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
@@ -58,6 +60,7 @@ const ChannelList = ({serverId, header}) => {
       initialScrollIndex={
         ownRowIndex > FIRST_SCREEN_ROW_COUNT ? ownRowIndex : undefined
       }
+      initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
     />
   );

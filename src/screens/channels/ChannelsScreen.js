@@ -32,6 +32,7 @@ const ServerSwitcher = ({serverId}) => {
           value: server.id,
           label: getServerName(server),
         }))}
+        maxScale={1.5}
         value={serverId}
         onChange={id => sessions.setActiveServer(id)}
       />

@@ -1,12 +1,15 @@
 import {StyleSheet, View} from 'react-native';
+import {MaxTextScaleContext} from '../../components/AppText';
 import {useTheme} from '../../context/ThemeContext';
 import {radii, spacing} from '../../theme';
 
 const MAX_INDENTED_DEPTH = 4;
+/** A larger scale would break a name like "Announcements" between the row's buttons. */
+const NARROW_MAX_TEXT_SCALE = 1.6;
 
 /** The frame of a list row. The rows of the rider's own channel together draw one outlined card. */
 const TreeRow = ({depth, isOwn, isFirst, isLast, isStale, children}) => {
-  const {colors} = useTheme();
+  const {colors, isWide} = useTheme();
   return (
     <View
       style={{paddingLeft: Math.min(depth, MAX_INDENTED_DEPTH) * spacing.lg}}>
@@ -22,7 +25,9 @@ const TreeRow = ({depth, isOwn, isFirst, isLast, isStale, children}) => {
           isOwn && isFirst && styles.top,
           isOwn && isLast && styles.bottom,
         ]}>
-        {children}
+        <MaxTextScaleContext value={isWide ? Infinity : NARROW_MAX_TEXT_SCALE}>
+          {children}
+        </MaxTextScaleContext>
       </View>
     </View>
   );

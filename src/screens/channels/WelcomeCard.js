@@ -7,6 +7,7 @@ import IconButton from '../../components/IconButton';
 import RichText from '../../components/RichText';
 import SheetHeader from '../../components/SheetHeader';
 import {useSheet} from '../../context/SheetContext';
+import {useTheme} from '../../context/ThemeContext';
 import {useSession} from '../../hooks/useSessions';
 import {radii, spacing} from '../../theme';
 import parseRichText from '../../utils/parseRichText';
@@ -14,6 +15,7 @@ import parseRichText from '../../utils/parseRichText';
 const WelcomeCard = ({serverId}) => {
   const {t} = useTranslation();
   const {showSheet} = useSheet();
+  const {showsRowIcons} = useTheme();
   const html = useSession(serverId, session => session.welcomeText) ?? '';
   const hasText = useMemo(() => parseRichText(html).length > 0, [html]);
 
@@ -28,7 +30,14 @@ const WelcomeCard = ({serverId}) => {
   return (
     hasText && (
       <Card style={styles.card}>
-        <Icon name="bullhorn-outline" color="secondaryText" size={22} />
+        {showsRowIcons && (
+          <Icon
+            name="bullhorn-outline"
+            color="secondaryText"
+            size={22}
+            style={styles.icon}
+          />
+        )}
         <RichText
           html={html}
           variant="secondary"
@@ -55,7 +64,8 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     borderRadius: radii.button,
   },
-  text: {flex: 1, marginLeft: spacing.md, marginVertical: spacing.sm},
+  icon: {marginRight: spacing.md},
+  text: {flex: 1, marginVertical: spacing.sm},
 });
 
 export default WelcomeCard;

@@ -24,7 +24,7 @@ const STATE_BADGES = {
 /** A saved server and the state of its session. */
 const ServerCard = ({server}) => {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
+  const {isLargeText, isWide} = useTheme();
   const {
     state = 'idle',
     error,
@@ -41,9 +41,9 @@ const ServerCard = ({server}) => {
 
   return (
     <Card outline={state === 'idle' ? undefined : badge.tone}>
-      <View style={[styles.heading, isLargeText && styles.stacked]}>
+      <View style={[styles.heading, isLargeText && !isWide && styles.stacked]}>
         <View style={styles.names}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" maxScale={1.5} numberOfLines={2}>
             {name}
           </AppText>
           <AppText
