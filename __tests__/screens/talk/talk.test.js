@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {ALPINE_HOST, VAN_HOST, VAN_PORT} from '../../../dev/fakeMumble';
 import {renderApplication} from '../../support/renderApplication';
 
@@ -51,6 +52,34 @@ test('releasing the button ends the transmission', async () => {
   expect(app.controls.fakeMumble.getReceivedVoice().at(-1).isTerminator).toBe(
     true,
   );
+});
+
+describe('rotating the phone', () => {
+  const portrait = Dimensions.get('window');
+  const landscape = {
+    ...portrait,
+    width: portrait.height,
+    height: portrait.width,
+  };
+  const setWindow = window =>
+    act(async () => Dimensions.set({window, screen: window}));
+
+  afterEach(() => setWindow(portrait));
+
+  test.each([
+    ['talk-panel', 'Talk'],
+    ['talk-bar-button', 'Tabs'],
+  ])('keeps a held %s transmitting', async (testId, route) => {
+    const app = await renderApplication();
+    await app.connect({channelPath: ['Sunday ride']});
+    await app.navigate(route);
+    await act(async () => fireEvent(screen.getByTestId(testId), 'pressIn'));
+
+    await setWindow(landscape);
+    await app.advance();
+
+    expect(app.client.engine.store.getState().isKeyed).toBe(true);
+  });
 });
 
 test('in the toggle style a tap keeps transmitting', async () => {
@@ -115,6 +144,17 @@ test('a denied microphone shows the listen-only banner', async () => {
   expect(
     screen.getByText('Allow the microphone so that the group can hear you.'),
   ).toBeOnTheScreen();
+});
+
+test('the talk bar of a muted rider says that they are not on air', async () => {
+  const app = await renderApplication();
+  await app.connect();
+
+  await act(async () => app.ride.talkKey.toggleMute());
+
+  expect(screen.getByTestId('talk-bar-summary')).toHaveTextContent(
+    /Not on air/,
+  );
 });
 
 test('names the rider who dropped out', async () => {

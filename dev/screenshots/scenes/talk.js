@@ -1,5 +1,10 @@
-import {ALPINE_HOST} from '../../fakeMumble';
-import {denyMicrophone, joinSundayRide, letAnaSpeak} from './channels';
+import {ALPINE_HOST, VAN_HOST} from '../../fakeMumble';
+import {
+  denyMicrophone,
+  dropServer,
+  joinSundayRide,
+  letAnaSpeak,
+} from './channels';
 import {VAN} from './servers';
 
 async function openTalkScreen(preview) {
@@ -22,6 +27,19 @@ export default {
   async muted(preview) {
     await openTalkScreen(preview);
     await preview.press('Mute');
+  },
+  async deafened(preview) {
+    await openTalkScreen(preview);
+    await preview.press('Deafen');
+  },
+  async alone(preview) {
+    await preview.connect();
+    await preview.navigate('Talk');
+  },
+  async degraded(preview) {
+    await openTalkScreen(preview);
+    await preview.evaluate(({client}) => client.engine.setSlowMode(true));
+    await preview.waitForText('denoiser.');
   },
   async 'open-mic-muted'(preview) {
     await openTalkScreen(preview);
@@ -55,6 +73,12 @@ export default {
       ALPINE_HOST,
     );
     await preview.waitForText('Rui dropped out');
+  },
+  async 'other-server-reconnecting'(preview) {
+    await openTalkScreen(preview);
+    await preview.connect(VAN);
+    await dropServer(preview, VAN_HOST);
+    await preview.waitForText('Reconnecting to Support van');
   },
   async 'not-chosen'(preview) {
     await openTalkScreen(preview);

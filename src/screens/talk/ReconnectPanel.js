@@ -11,31 +11,35 @@ import describeError from '../../utils/describeError';
 import CountdownRing from './CountdownRing';
 import useTalk from './useTalk';
 
-const MIN_STACKED_HEIGHT = 400;
-const RING_SIZES = {stacked: 168, inline: 88};
+const MIN_STACKED_HEIGHT = 360;
+const MAX_RING_SIZE = 168;
+const RING_SHARE_OF_HEIGHT = 0.34;
+const INLINE_RING_SIZE = 88;
 
 const ReconnectPanel = () => {
   const talk = useTalk();
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {sessions} = useApplication().client;
-  const [isStacked, setIsStacked] = useState(true);
+  const [height, setHeight] = useState(Infinity);
   const session = useSession(talk.serverId);
   if (!session) {
     return null;
   }
   const {serverId, nextRetryAtMs, retryDelayMs, error} = session;
+  const isStacked = height >= MIN_STACKED_HEIGHT;
+  const ringSize = isStacked
+    ? Math.min(MAX_RING_SIZE, height * RING_SHARE_OF_HEIGHT)
+    : INLINE_RING_SIZE;
   const align = isStacked ? 'center' : 'left';
 
   return (
     <View
-      onLayout={event =>
-        setIsStacked(event.nativeEvent.layout.height >= MIN_STACKED_HEIGHT)
-      }
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={[styles.panel, {backgroundColor: colors.warningTint}]}>
       <View style={[styles.status, !isStacked && styles.inline]}>
         <CountdownRing
-          size={isStacked ? RING_SIZES.stacked : RING_SIZES.inline}
+          size={ringSize}
           seconds={talk.secondsToRetry}
           endTimeMs={nextRetryAtMs}
           durationMs={retryDelayMs}
@@ -62,6 +66,7 @@ const ReconnectPanel = () => {
       <Button
         variant="warning"
         size="rideControl"
+        maxScale={1.3}
         label={t('talk.retryNow')}
         disabled={nextRetryAtMs === null}
         onPress={() => sessions.retryNow(serverId)}

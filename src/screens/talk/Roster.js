@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   mutedName: {textDecorationLine: 'line-through'},
-  stale: {opacity: 0.5},
+  stale: {opacity: 0.6},
   alone: {paddingVertical: spacing.md},
 });
 

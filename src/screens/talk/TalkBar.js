@@ -16,10 +16,17 @@ import useTalk from './useTalk';
 
 const MAX_TEXT_SCALE = 1.3;
 
-/** The line under the channel's name. It gives the transmit mode when the button already says On air. */
-function getSubtitle({status, summary, mode, speakerNames, tone}, t) {
-  if (status === 'transmitting' && speakerNames.length === 0) {
-    return {text: t(`talk.mode.${mode}`), color: 'secondaryText'};
+/** The line under the channel's name. It never repeats the button's label. */
+function getSubtitle(
+  {status, summary, buttonLabel, mode, speakerNames, tone},
+  t,
+) {
+  if (summary === buttonLabel) {
+    const isAudible = status === 'transmitting' || status === 'ready';
+    return {
+      text: t(isAudible ? `talk.mode.${mode}` : 'talk.unheard'),
+      color: 'secondaryText',
+    };
   }
 
   if (tone === 'warning' || tone === 'danger') {

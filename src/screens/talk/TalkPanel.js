@@ -16,7 +16,7 @@ const LONG_HEADLINE_LENGTH = 12;
 const TalkPanel = () => {
   const talk = useTalk();
   const [height, setHeight] = useState(Infinity);
-  const {colors} = useTheme();
+  const {colors, isCompact} = useTheme();
   const {foreground, background} = tones[talk.tone];
   const isFilled = talk.tone === 'primary' || talk.tone === 'transmitting';
   const colorStyle = {
@@ -46,7 +46,7 @@ const TalkPanel = () => {
         variant="cardTitle"
         color={isFilled ? foreground : 'text'}
         align="center"
-        maxScale={1.2}>
+        maxScale={isCompact ? 1 : 1.2}>
         {talk.hint}
       </AppText>
     </TalkButton>

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {MaxTextScaleContext} from '../../components/AppText';
 import CallBanners from '../../components/CallBanners';
 import DeferredMount from '../../components/DeferredMount';
 import DegradedStagesBanner from '../../components/DegradedStagesBanner';
@@ -18,9 +19,12 @@ import Roster from './Roster';
 import TalkPanel from './TalkPanel';
 import TalkTargets from './TalkTargets';
 
+/** Keeps the roster in view under a banner or the choice of servers. */
+const COMPACT_MAX_TEXT_SCALE = 1.2;
+
 const TalkScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {isLandscape} = useTheme();
+  const {isCompact, isLandscape} = useTheme();
   const {serverId, channelName, isLinkUp} = useSessions(state => {
     const session = getTalkSession(state);
     return {
@@ -40,16 +44,23 @@ const TalkScreen = ({navigation}) => {
   const panel = isLinkUp ? <TalkPanel /> : <ReconnectPanel />;
   const context = (
     <DeferredMount>
-      <RiderEvent />
-      <TalkTargets />
-      <CallBanners />
-      <DegradedStagesBanner />
-      <Roster serverId={serverId} />
+      <MaxTextScaleContext
+        value={isCompact ? COMPACT_MAX_TEXT_SCALE : Infinity}>
+        <RiderEvent />
+        <TalkTargets />
+        <CallBanners />
+        <DegradedStagesBanner />
+        <Roster serverId={serverId} />
+      </MaxTextScaleContext>
+    </DeferredMount>
+  );
+  const microphoneStatus = isLinkUp && (
+    <DeferredMount>
+      <MicrophoneStatus />
     </DeferredMount>
   );
   const controls = (
     <DeferredMount>
-      {isLinkUp && <MicrophoneStatus />}
       <CallControls />
     </DeferredMount>
   );
@@ -64,19 +75,30 @@ const TalkScreen = ({navigation}) => {
       {isLandscape ? (
         <View style={[styles.layout, styles.landscape]}>
           <View style={styles.side}>
-            <ScrollView contentContainerStyle={styles.context}>
+            <ScrollView
+              contentContainerStyle={[styles.context, styles.centered]}>
               {context}
             </ScrollView>
             {controls}
           </View>
-          <View style={styles.panel}>{panel}</View>
+          <View style={styles.side}>
+            {panel}
+            {microphoneStatus}
+          </View>
         </View>
       ) : (
         <View style={styles.layout}>
           <ScrollView style={styles.top} contentContainerStyle={styles.context}>
             {context}
           </ScrollView>
-          <View style={[styles.panel, styles.portraitPanel]}>{panel}</View>
+          <View
+            style={[
+              styles.panel,
+              isCompact && isLinkUp && styles.compactPanel,
+            ]}>
+            {panel}
+          </View>
+          {microphoneStatus}
           {controls}
         </View>
       )}
@@ -96,8 +118,9 @@ const styles = StyleSheet.create({
   // The panel never scrolls, so a slipping glove cannot cancel the key.
   top: {flexGrow: 0, flexShrink: 1},
   context: {gap: spacing.sm},
-  panel: {flex: 1},
-  portraitPanel: {minHeight: 220},
+  centered: {flexGrow: 1, justifyContent: 'center'},
+  panel: {flex: 1, minHeight: 220},
+  compactPanel: {minHeight: 160},
 });
 
 export default TalkScreen;

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ChoiceTiles from '../../components/ChoiceTiles';
 import Section from '../../components/Section';
 import {useApplication} from '../../context/ApplicationContext';
+import {useTheme} from '../../context/ThemeContext';
 import {useLiveServers, useSessions} from '../../hooks/useSessions';
 import getServerName from '../../utils/getServerName';
 
@@ -10,6 +11,7 @@ const BOTH = 'both';
 /** Chooses which connected server hears the rider, unless there is one and it already does. */
 const TalkTargets = () => {
   const {t} = useTranslation();
+  const {isCompact} = useTheme();
   const {sessions} = useApplication().client;
   const servers = useLiveServers();
   const talkServerIds = useSessions(state => state.talkServerIds);
@@ -20,7 +22,7 @@ const TalkTargets = () => {
     <Section title={t('talk.heardBy')}>
       <ChoiceTiles
         label={t('talk.heardBy')}
-        maxScale={1.2}
+        maxScale={isCompact ? 1 : 1.2}
         options={[
           ...servers.map(server => ({
             value: server.id,
