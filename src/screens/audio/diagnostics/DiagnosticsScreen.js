@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {BLOCK_MS} from '../../../audio/constants';
+import {MaxTextScaleContext} from '../../../components/AppText';
 import AudioDeviceBanner from '../../../components/AudioDeviceBanner';
 import Card from '../../../components/Card';
 import DegradedStagesBanner from '../../../components/DegradedStagesBanner';
@@ -16,6 +17,9 @@ import SoundLogSection from './SoundLogSection';
 import SpectrumCard from './SpectrumCard';
 import StagesCard from './StagesCard';
 import useDiagnosticsStore from './useDiagnosticsStore';
+
+/** Larger text in the pinned banner would cover half of a small window. */
+const PINNED_MAX_TEXT_SCALE = 1.3;
 
 const BlockTimePill = ({diagnostics}) => {
   const {t} = useTranslation();
@@ -37,7 +41,7 @@ const BlockTimePill = ({diagnostics}) => {
 
 const DiagnosticsScreen = () => {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
+  const {isLargeText, isWide} = useTheme();
   const diagnostics = useDiagnosticsStore();
   const {engine} = useApplication().client;
   // The slow mode switch is at the end of the screen, so its result is pinned below it.
@@ -51,10 +55,16 @@ const DiagnosticsScreen = () => {
   return (
     <Screen
       title={t('audio.diagnostics.title')}
-      footer={isBannerPinned && <DegradedStagesBanner />}
+      footer={
+        isBannerPinned && (
+          <MaxTextScaleContext value={PINNED_MAX_TEXT_SCALE}>
+            <DegradedStagesBanner />
+          </MaxTextScaleContext>
+        )
+      }
       headerRight={
         isCapturing &&
-        !isLargeText && <BlockTimePill diagnostics={diagnostics} />
+        (isWide || !isLargeText) && <BlockTimePill diagnostics={diagnostics} />
       }>
       <PermissionBanner
         name="microphone"

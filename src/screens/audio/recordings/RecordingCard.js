@@ -62,7 +62,8 @@ const ShareSheet = ({recording, title}) => {
 
 const RecordingCard = ({recording}) => {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
+  const {isLargeText, isWide} = useTheme();
+  const isSideBySide = isWide || !isLargeText;
   const {showSheet} = useSheet();
   const confirm = useConfirm();
   const runAction = useAction();
@@ -124,7 +125,7 @@ const RecordingCard = ({recording}) => {
           onChange={positionS => play(playback.kind, positionS)}
         />
       )}
-      <View style={[styles.buttons, !isLargeText && styles.sideBySide]}>
+      <View style={[styles.buttons, isSideBySide && styles.sideBySide]}>
         {Object.keys(VERSIONS).map(kind => {
           const isPlaying = playback?.kind === kind;
           return (
@@ -137,7 +138,7 @@ const RecordingCard = ({recording}) => {
               aria-label={t(
                 `audio.recordings.versions.${kind}.${isPlaying ? 'stop' : 'play'}`,
               )}
-              style={!isLargeText && styles.half}
+              style={isSideBySide && styles.half}
               onPress={() => (isPlaying ? recorder.stopPlayback() : play(kind))}
             />
           );
@@ -149,7 +150,7 @@ const RecordingCard = ({recording}) => {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs, paddingTop: spacing.sm},
-  actions: {flexDirection: 'row', marginRight: -spacing.md},
+  actions: {flexDirection: 'row', marginHorizontal: -spacing.md},
   buttons: {gap: spacing.sm},
   sideBySide: {flexDirection: 'row'},
   half: {flex: 1},
