@@ -4,7 +4,7 @@ import {createDirectoryXml} from './directoryXml';
 
 export const DIRECTORY_MODES = ['normal', 'slow', 'unavailable', 'large'];
 
-const SLOW_DELAY_MS = 8000;
+const SLOW_DELAY_MS = 20000;
 const LARGE_ENTRY_COUNT = 3000;
 
 export function createFakeDirectory() {

@@ -21,7 +21,7 @@ const Banner = ({
   onDismiss,
 }) => {
   const {t} = useTranslation();
-  const {colors, isLargeText, isWide, showsRowIcons} = useTheme();
+  const {colors, isLargeText, isWide, isNarrowForText} = useTheme();
   const {foreground, background} = tones[tone];
   const isScaleCapped = useContext(MaxTextScaleContext) !== Infinity;
   const isActionBelow =
@@ -44,7 +44,7 @@ const Banner = ({
     <View
       role="alert"
       style={[styles.banner, {backgroundColor: colors[background]}]}>
-      {showsRowIcons && <Icon name={icon} color={foreground} />}
+      {!isNarrowForText && <Icon name={icon} color={foreground} />}
       <View style={styles.text}>
         {title && (
           <AppText variant="secondaryStrong" color={foreground}>

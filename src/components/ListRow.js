@@ -21,12 +21,13 @@ const ListRow = ({
   onPress,
   ...containerProps
 }) => {
-  const {isLargeText, isWide, showsRowIcons} = useTheme();
+  const {isNarrowForText} = useTheme();
   const Container = onPress ? Touchable : View;
-  const isRightBelow = isLargeText && !isWide && !isRightCompact;
+  const isRightBelow = isNarrowForText && !isRightCompact;
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
-      {showsRowIcons && (icon ? <Icon name={icon} color={iconColor} /> : left)}
+      {!isNarrowForText &&
+        (icon ? <Icon name={icon} color={iconColor} /> : left)}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={color}>
           {title}

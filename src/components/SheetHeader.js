@@ -5,10 +5,10 @@ import AppText from './AppText';
 import IconBadge from './IconBadge';
 
 const SheetHeader = ({icon, tone, title, message}) => {
-  const {isShort, showsRowIcons} = useTheme();
+  const {isShort, isNarrowForText} = useTheme();
   return (
     <View style={styles.header}>
-      {icon && showsRowIcons && !isShort && (
+      {icon && !isNarrowForText && !isShort && (
         <IconBadge icon={icon} tone={tone} />
       )}
       <AppText role="heading" variant="heading">

@@ -16,8 +16,8 @@ const Tile = ({
   style,
   ...touchableProps
 }) => {
-  const {colors, isLargeText, isWide} = useTheme();
-  const isTwoPerRow = isLargeText && !isWide && !maxScale;
+  const {colors, isNarrowForText} = useTheme();
+  const isTwoPerRow = isNarrowForText && !maxScale;
   const tone = tones[selectedTone];
   const foreground = isSelected ? tone.foreground : color;
   const colorStyle = {

@@ -34,8 +34,8 @@ export const ThemeProvider = ({children}) => {
       isCompact,
       fontScale: Math.min(fontScale, MAX_FONT_SCALE),
       isLargeText: fontScale > LARGE_TEXT_SCALE,
-      // Large text on a narrow screen needs the width that decorative icons take.
-      showsRowIcons: isWide || fontScale <= LARGE_TEXT_SCALE,
+      // Rows then stack their parts and drop decorative icons.
+      isNarrowForText: !isWide && fontScale > LARGE_TEXT_SCALE,
     }),
     [isDark, isWide, isShort, isLandscape, isCompact, fontScale],
   );

@@ -9,13 +9,13 @@ import {spacing, textVariants} from '../../theme';
 /** One paragraph for each entry of `icons`, with the `title` and `text` found under `keyPrefix`. */
 const Statements = ({keyPrefix, icons}) => {
   const {t} = useTranslation(undefined, {keyPrefix});
-  const {fontScale, showsRowIcons} = useTheme();
+  const {fontScale, isNarrowForText} = useTheme();
   const titleLineHeight = textVariants.bodyStrong.lineHeight * fontScale;
   return (
     <Card style={styles.card}>
       {Object.entries(icons).map(([key, icon]) => (
         <View key={key} style={styles.statement}>
-          {showsRowIcons && (
+          {!isNarrowForText && (
             <View style={[styles.icon, {minHeight: titleLineHeight}]}>
               <Icon name={icon} color="accent" />
             </View>

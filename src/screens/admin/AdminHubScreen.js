@@ -25,7 +25,7 @@ const TOOLS = [
 const AdminHubScreen = ({navigation, route}) => {
   const {serverId} = route.params;
   const {t} = useTranslation();
-  const {isLargeText, isWide} = useTheme();
+  const {isNarrowForText} = useTheme();
   const server = useServer(serverId);
   const rights = useSession(serverId, getServerRights);
   const counts = useSession(serverId, ({users, channels}) => [
@@ -42,7 +42,7 @@ const AdminHubScreen = ({navigation, route}) => {
         <ListRow
           left={<IconBadge icon="shield-crown" tone="success" size={44} />}
           title={server?.label}
-          subtitle={counts?.join(isLargeText && !isWide ? '\n' : ' · ')}
+          subtitle={counts?.join(isNarrowForText ? '\n' : ' · ')}
         />
       </Card>
       <Card isList>

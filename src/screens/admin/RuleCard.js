@@ -31,8 +31,7 @@ const PermissionSummary = ({entry, state}) => {
 /** An inherited entry is read-only. `moves` is `{canMoveUp, canMoveDown, onMove}` where order matters. */
 const RuleCard = ({entry, moves, onPress}) => {
   const {t} = useTranslation();
-  const {isLargeText, isWide} = useTheme();
-  const isStacked = isLargeText && !isWide;
+  const {isNarrowForText} = useTheme();
   const subject = describeSubject(entry, t);
 
   return (
@@ -45,8 +44,8 @@ const RuleCard = ({entry, moves, onPress}) => {
         }
         onPress={onPress}
       />
-      <View style={!isStacked && styles.body}>
-        <View style={[styles.summaries, !isStacked && styles.fill]}>
+      <View style={!isNarrowForText && styles.body}>
+        <View style={[styles.summaries, !isNarrowForText && styles.fill]}>
           <PermissionSummary entry={entry} state="allow" />
           <PermissionSummary entry={entry} state="deny" />
           {entry.grant === 0 && entry.deny === 0 && (

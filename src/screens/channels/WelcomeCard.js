@@ -15,7 +15,7 @@ import parseRichText from '../../utils/parseRichText';
 const WelcomeCard = ({serverId}) => {
   const {t} = useTranslation();
   const {showSheet} = useSheet();
-  const {showsRowIcons} = useTheme();
+  const {isNarrowForText} = useTheme();
   const html = useSession(serverId, session => session.welcomeText) ?? '';
   const hasText = useMemo(() => parseRichText(html).length > 0, [html]);
 
@@ -30,7 +30,7 @@ const WelcomeCard = ({serverId}) => {
   return (
     hasText && (
       <Card style={styles.card}>
-        {showsRowIcons && (
+        {!isNarrowForText && (
           <Icon
             name="bullhorn-outline"
             color="secondaryText"

@@ -19,11 +19,10 @@ const DirectoryRow = ({entry, pingStore}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const result = useStore(pingStore, state => state.results.get(entry));
-  const {isLargeText, isWide} = useTheme();
-  const isCrowded = isLargeText && !isWide;
+  const {isNarrowForText} = useTheme();
   // The three pills share one line.
-  const pillScale = isCrowded ? 1.25 : undefined;
-  const country = (isCrowded && entry.countryCode) || entry.country;
+  const pillScale = isNarrowForText ? 1.25 : undefined;
+  const country = (isNarrowForText && entry.countryCode) || entry.country;
   const address = formatAddress(entry);
   const {host, port, name} = entry;
   const openServerForm = () =>

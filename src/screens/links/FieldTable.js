@@ -5,21 +5,20 @@ import {radii, spacing} from '../../theme';
 
 /** Shows `fields`, each `{label, value, color}`, and leaves out those without a value. */
 const FieldTable = ({fields}) => {
-  const {colors, isLargeText, isWide} = useTheme();
-  const isStacked = isLargeText && !isWide;
+  const {colors, isNarrowForText} = useTheme();
   return (
     <View style={[styles.table, {backgroundColor: colors.raised}]}>
       {fields
         .filter(field => field.value)
         .map(({label, value, color}) => (
-          <View key={label} accessible style={!isStacked && styles.row}>
+          <View key={label} accessible style={!isNarrowForText && styles.row}>
             <AppText variant="secondary" color="secondaryText">
               {label}
             </AppText>
             <AppText
               variant="secondaryStrong"
               color={color}
-              style={!isStacked && styles.value}>
+              style={!isNarrowForText && styles.value}>
               {value}
             </AppText>
           </View>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import SheetHeader from '../../components/SheetHeader';
 import SwitchRow from '../../components/SwitchRow';
+import WrappingAddress from '../../components/WrappingAddress';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useToast} from '../../context/ToastContext';
@@ -11,7 +12,6 @@ import {findSavedProxy, saveProxyLink} from '../../utils/linkImport';
 import {formatAddress} from '../../utils/address';
 import {PROXY_ICON} from '../../utils/proxyText';
 import FieldTable from './FieldTable';
-import WrappingAddress from './WrappingAddress';
 
 const ProxyLinkSheet = ({link, onSaved}) => {
   const {t} = useTranslation();

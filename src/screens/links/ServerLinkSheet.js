@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import FormField from '../../components/FormField';
 import SheetHeader from '../../components/SheetHeader';
 import SwitchRow from '../../components/SwitchRow';
+import WrappingAddress from '../../components/WrappingAddress';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import {useToast} from '../../context/ToastContext';
@@ -26,7 +27,6 @@ import {GLOBAL_PROXY_ID, serverFormSchema} from '../../utils/schemas';
 import useProxies from '../../hooks/useProxies';
 import FieldTable from './FieldTable';
 import PinConflict from './PinConflict';
-import WrappingAddress from './WrappingAddress';
 
 const usernameSchema = serverFormSchema.pick({username: true});
 

@@ -8,6 +8,7 @@ import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
 import SheetHeader from '../../components/SheetHeader';
 import SwipeRow from '../../components/SwipeRow';
+import WrappingAddress from '../../components/WrappingAddress';
 import {useApplication} from '../../context/ApplicationContext';
 import {useSheet} from '../../context/SheetContext';
 import useAction from '../../hooks/useAction';
@@ -15,7 +16,6 @@ import {useServers} from '../../hooks/useServers';
 import {usesProxy} from '../../storage/createProxies';
 import {sizes, spacing} from '../../theme';
 import {PROXY_ICON, formatProxySummary} from '../../utils/proxyText';
-import WrappingAddress from '../links/WrappingAddress';
 import DeleteProxySheet from './DeleteProxySheet';
 import useConfirmDirect from './useConfirmDirect';
 

@@ -6,10 +6,10 @@ import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import RadioRow from '../../components/RadioRow';
 import Section from '../../components/Section';
+import WrappingAddress from '../../components/WrappingAddress';
 import useProxies from '../../hooks/useProxies';
 import {formatProxySummary, PROXY_ICON} from '../../utils/proxyText';
 import {GLOBAL_PROXY_ID} from '../../utils/schemas';
-import WrappingAddress from '../links/WrappingAddress';
 
 function getOptions(proxies, t) {
   const globalProxy = proxies.find(proxy => proxy.isGlobal);

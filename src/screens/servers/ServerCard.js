@@ -24,7 +24,7 @@ const STATE_BADGES = {
 /** A saved server and the state of its session. */
 const ServerCard = ({server}) => {
   const {t} = useTranslation();
-  const {isLargeText, isWide} = useTheme();
+  const {isNarrowForText} = useTheme();
   const {
     state = 'idle',
     error,
@@ -41,7 +41,7 @@ const ServerCard = ({server}) => {
 
   return (
     <Card outline={state === 'idle' ? undefined : badge.tone}>
-      <View style={[styles.heading, isLargeText && !isWide && styles.stacked]}>
+      <View style={[styles.heading, isNarrowForText && styles.stacked]}>
         <View style={styles.names}>
           <AppText variant="cardTitle" maxScale={1.5} numberOfLines={2}>
             {name}

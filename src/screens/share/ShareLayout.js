@@ -4,12 +4,12 @@ import AppText from '../../components/AppText';
 import Screen from '../../components/Screen';
 import Tile from '../../components/Tile';
 import TileRow from '../../components/TileRow';
+import WrappingAddress from '../../components/WrappingAddress';
 import {useApplication} from '../../context/ApplicationContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useToast} from '../../context/ToastContext';
 import useAction from '../../hooks/useAction';
 import {spacing} from '../../theme';
-import WrappingAddress from '../links/WrappingAddress';
 import LinkQrCode, {MAX_QR_SIZE} from './LinkQrCode';
 
 /** Offers `link` as a QR code, by the share sheet and by copy. The children are its options. */

@@ -40,7 +40,7 @@ function getSubtitle(
 
 const ActiveTalkBar = () => {
   const {t} = useTranslation();
-  const {colors, isWide, showsRowIcons} = useTheme();
+  const {colors, isWide, isNarrowForText} = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const talk = useTalk();
@@ -89,7 +89,7 @@ const ActiveTalkBar = () => {
         <TalkButton
           testID="talk-bar-button"
           style={[styles.button, {backgroundColor: colors[background]}]}>
-          {showsRowIcons && (
+          {!isNarrowForText && (
             <Icon
               name={isReceiving ? 'microphone' : talk.icon}
               size={22}

@@ -41,7 +41,7 @@ const BlockTimePill = ({diagnostics}) => {
 
 const DiagnosticsScreen = () => {
   const {t} = useTranslation();
-  const {isLargeText, isWide} = useTheme();
+  const {isNarrowForText} = useTheme();
   const diagnostics = useDiagnosticsStore();
   const {engine} = useApplication().client;
   // The slow mode switch is at the end of the screen, so its result is pinned below it.
@@ -64,7 +64,7 @@ const DiagnosticsScreen = () => {
       }
       headerRight={
         isCapturing &&
-        (isWide || !isLargeText) && <BlockTimePill diagnostics={diagnostics} />
+        !isNarrowForText && <BlockTimePill diagnostics={diagnostics} />
       }>
       <PermissionBanner
         name="microphone"

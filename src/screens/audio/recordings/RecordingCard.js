@@ -62,8 +62,8 @@ const ShareSheet = ({recording, title}) => {
 
 const RecordingCard = ({recording}) => {
   const {t} = useTranslation();
-  const {isLargeText, isWide} = useTheme();
-  const isSideBySide = isWide || !isLargeText;
+  const {isNarrowForText} = useTheme();
+  const isSideBySide = !isNarrowForText;
   const {showSheet} = useSheet();
   const confirm = useConfirm();
   const runAction = useAction();

@@ -1,4 +1,4 @@
-import {useTheme} from '../../context/ThemeContext';
+import {useTheme} from '../context/ThemeContext';
 
 const ZERO_WIDTH_SPACE = '\u200b';
 
