@@ -3,10 +3,10 @@ import {useTheme} from '../context/ThemeContext';
 import {radii, spacing} from '../theme';
 import AppText from './AppText';
 
-/** Shows a hexadecimal digest in groups of four, on two equal lines, or four with large text on a narrow screen. */
+/** Shows a hexadecimal digest in groups of four, on two equal lines, or four with large text. */
 const Fingerprint = ({value, color = 'text'}) => {
-  const {colors, isNarrowForText} = useTheme();
-  const lineCount = isNarrowForText ? 4 : 2;
+  const {colors, isLargeText} = useTheme();
+  const lineCount = isLargeText ? 4 : 2;
   const lineLength = 4 * Math.ceil(value.length / 4 / lineCount);
   const lines = value
     .toUpperCase()
