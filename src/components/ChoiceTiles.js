@@ -2,8 +2,8 @@ import Tile from './Tile';
 import TileRow from './TileRow';
 
 /** One choice among `options`, each `{value, label, icon}`. */
-const ChoiceTiles = ({label, options, value, onChange, maxScale}) => (
-  <TileRow role="radiogroup" aria-label={label}>
+const ChoiceTiles = ({label, options, value, onChange, maxScale, style}) => (
+  <TileRow role="radiogroup" aria-label={label} style={style}>
     {options.map(option => (
       <Tile
         key={option.value}

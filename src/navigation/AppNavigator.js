@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator, TransitionPresets} from '@react-navigation/stack';
 import {use, useMemo} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
+import {screensEnabled} from 'react-native-screens';
 import {useApplication} from '../context/ApplicationContext';
 import {SheetProvider} from '../context/SheetContext';
 import {useTheme} from '../context/ThemeContext';
@@ -41,6 +42,8 @@ const AppNavigator = ({navigationRef}) => {
       <ToastProvider>
         <SheetProvider>
           <Stack.Navigator
+            // Without native screens, detaching would reset the scroll offset of a covered list.
+            detachInactiveScreens={screensEnabled()}
             screenOptions={{headerShown: false, cardStyle: styles.card}}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {Object.entries(routes).map(([name, component]) => (

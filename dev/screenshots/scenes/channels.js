@@ -1,15 +1,25 @@
 import {ALPINE_HOST, LARGE_HOST} from '../../fakeMumble';
 import {VAN} from './servers';
 
-export async function joinSundayRide(preview) {
-  await preview.evaluate(({services: {permissions, audioSession}, ride}) => {
+const prepareForRide = preview =>
+  preview.evaluate(({services: {permissions, audioSession}, ride}) => {
     permissions.setStatus('notifications', 'granted');
     permissions.setStatus('backgroundAudio', 'granted');
     audioSession.connectHeadset();
     return ride.permissions.refresh();
   });
+
+export async function joinSundayRide(preview) {
+  await prepareForRide(preview);
   return preview.connect({channelPath: ['Sunday ride']});
 }
+
+const joinDeepChannel = preview =>
+  preview.connect({
+    label: 'Rally',
+    host: LARGE_HOST,
+    channelPath: ['Group 9', 'Group 95'],
+  });
 
 export const letAnaSpeak = preview =>
   preview.evaluate(
@@ -45,12 +55,14 @@ export default {
     await preview.connect();
   },
   large: preview => preview.connect({label: 'Rally', host: LARGE_HOST}),
-  'large-deep': preview =>
-    preview.connect({
-      label: 'Rally',
-      host: LARGE_HOST,
-      channelPath: ['Group 9', 'Group 95'],
-    }),
+  async 'large-deep'(preview) {
+    await prepareForRide(preview);
+    await joinDeepChannel(preview);
+  },
+  async 'large-deep-two-servers'(preview) {
+    await joinSundayRide(preview);
+    await joinDeepChannel(preview);
+  },
   async user(preview) {
     await joinSundayRide(preview);
     await preview.press('Jonas');

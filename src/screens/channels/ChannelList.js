@@ -5,10 +5,9 @@ import {useSession} from '../../hooks/useSessions';
 import {sizes, spacing} from '../../theme';
 import ChannelRow from './ChannelRow';
 import createRowSelector from './createRowSelector';
+import useInitialScrollIndex from './useInitialScrollIndex';
 import UserRow from './UserRow';
 
-/** The rows that fit on a small phone's first screen. */
-const FIRST_SCREEN_ROW_COUNT = 6;
 const NO_ROWS = [];
 /** Leaves one row above the rider's channel, which shows that the list is scrolled. */
 const INITIAL_SCROLL_PARAMS = {viewOffset: -sizes.button};
@@ -27,7 +26,7 @@ const ChannelList = ({serverId, header}) => {
     serverId,
     session => session.state !== 'connected',
   );
-  const [ownRowIndex] = useState(() => rows.findIndex(row => row.isOwn));
+  const initialScrollIndex = useInitialScrollIndex(rows);
 
   const setExpanded = useCallback(
     (channelId, isExpanded) =>
@@ -57,16 +56,16 @@ const ChannelList = ({serverId, header}) => {
       getItemType={getRowType}
       renderRow={renderRow}
       estimatedRowHeight={sizes.button}
-      initialScrollIndex={
-        ownRowIndex > FIRST_SCREEN_ROW_COUNT ? ownRowIndex : undefined
-      }
+      initialScrollIndex={initialScrollIndex}
       initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
     />
   );
 };
 
 const styles = StyleSheet.create({
+  content: {padding: spacing.lg, paddingTop: spacing.md},
   header: {gap: spacing.sm, paddingBottom: spacing.sm},
 });
 

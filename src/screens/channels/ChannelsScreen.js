@@ -20,7 +20,7 @@ import ConnectionProblem from './ConnectionProblem';
 import RideSetupBanner from './RideSetupBanner';
 import WelcomeCard from './WelcomeCard';
 
-const ServerSwitcher = ({serverId}) => {
+const ServerSwitcher = ({serverId, style}) => {
   const {t} = useTranslation();
   const {sessions} = useApplication().client;
   const servers = useLiveServers();
@@ -33,6 +33,7 @@ const ServerSwitcher = ({serverId}) => {
           label: getServerName(server),
         }))}
         maxScale={1.5}
+        style={style}
         value={serverId}
         onChange={id => sessions.setActiveServer(id)}
       />
@@ -89,19 +90,21 @@ const ChannelsScreen = ({navigation}) => {
         </>
       }>
       {hasChannels ? (
-        <DeferredMount key={serverId}>
-          <ChannelList
-            serverId={serverId}
-            header={
-              <>
-                <ServerSwitcher serverId={serverId} />
-                <CallBanners />
-                <RideSetupBanner />
-                <WelcomeCard serverId={serverId} />
-              </>
-            }
-          />
-        </DeferredMount>
+        <>
+          <ServerSwitcher serverId={serverId} style={styles.pinned} />
+          <DeferredMount key={serverId}>
+            <ChannelList
+              serverId={serverId}
+              header={
+                <>
+                  <CallBanners />
+                  <RideSetupBanner />
+                  <WelcomeCard serverId={serverId} />
+                </>
+              }
+            />
+          </DeferredMount>
+        </>
       ) : (
         <>
           <ServerSwitcher serverId={serverId} />
@@ -113,6 +116,11 @@ const ChannelsScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
+  pinned: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   more: {marginLeft: -spacing.sm, marginRight: -spacing.lg},
 });
 

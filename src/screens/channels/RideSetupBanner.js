@@ -6,6 +6,11 @@ import useStore from '../../hooks/useStore';
 
 const RIDE_PERMISSION_NAMES = ['notifications', 'backgroundAudio'];
 
+export const findPermissionToRequest = (statuses, dismissedNames = []) =>
+  RIDE_PERMISSION_NAMES.find(
+    name => statuses[name] === 'undetermined' && !dismissedNames.includes(name),
+  );
+
 /** Asks, one at a time, for what a call needs with the screen locked. Settings keeps any that the rider declines. */
 const RideSetupBanner = () => {
   const {t} = useTranslation();
@@ -13,11 +18,7 @@ const RideSetupBanner = () => {
   const [dismissedNames, setDismissedNames] = useState([]);
   const isCallActive = useStore(client.call.store, call => call.isActive);
   const name = useStore(ride.permissions.store, statuses =>
-    RIDE_PERMISSION_NAMES.find(
-      candidate =>
-        statuses[candidate] === 'undetermined' &&
-        !dismissedNames.includes(candidate),
-    ),
+    findPermissionToRequest(statuses, dismissedNames),
   );
   if (!isCallActive || !name) {
     return null;
