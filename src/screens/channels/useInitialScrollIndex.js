@@ -1,14 +1,15 @@
 import {useState} from 'react';
+import {Dimensions} from 'react-native';
 import {useApplication} from '../../context/ApplicationContext';
-import {useTheme} from '../../context/ThemeContext';
+import {sizes} from '../../theme';
 import {findPermissionToRequest} from './RideSetupBanner';
 
-/** Returns the last row index that is in view before any scrolling. */
-function getLastVisibleIndex({isShort, isCompact}) {
-  if (isShort) {
-    return 0;
-  }
-  return isCompact ? 2 : 5;
+/** The height of the bars, the welcome card and the first two rows of the rider's channel. */
+const RESERVED_HEIGHT = 500;
+
+function getLastVisibleIndex() {
+  const {height} = Dimensions.get('window');
+  return Math.max(0, Math.floor((height - RESERVED_HEIGHT) / sizes.button));
 }
 
 /** Whether the top of the list asks for a permission or reports a problem. */
@@ -23,10 +24,9 @@ function hasBanner({client, ride}) {
 /** Returns the index of the rider's channel if the list must open scrolled to it. A banner takes precedence. */
 export default function useInitialScrollIndex(rows) {
   const application = useApplication();
-  const theme = useTheme();
   const [index] = useState(() => {
     const ownIndex = rows.findIndex(row => row.isOwn);
-    return ownIndex > getLastVisibleIndex(theme) && !hasBanner(application)
+    return ownIndex > getLastVisibleIndex() && !hasBanner(application)
       ? ownIndex
       : undefined;
   });

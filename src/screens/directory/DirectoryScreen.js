@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
+import DeferredMount from '../../components/DeferredMount';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
@@ -51,7 +52,12 @@ const DirectoryScreen = ({navigation}) => {
   );
 
   if (consent) {
-    return <Directory navigation={navigation} {...consent} />;
+    return (
+      <DeferredMount
+        placeholder={<Screen title={t('sharing.directory.title')} />}>
+        <Directory navigation={navigation} {...consent} />
+      </DeferredMount>
+    );
   }
   return (
     <Screen title={t('sharing.directory.title')}>

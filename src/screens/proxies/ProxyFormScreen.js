@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import DeferredMount from '../../components/DeferredMount';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
@@ -21,7 +22,11 @@ const ProxyFormScreen = ({route}) => {
       </Screen>
     );
   }
-  return <ProxyForm title={title} proxy={proxy} savedPassword={password} />;
+  return (
+    <DeferredMount placeholder={<Screen title={title} />}>
+      <ProxyForm title={title} proxy={proxy} savedPassword={password} />
+    </DeferredMount>
+  );
 };
 
 export default ProxyFormScreen;

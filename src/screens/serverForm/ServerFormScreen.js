@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import DeferredMount from '../../components/DeferredMount';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import {useApplication} from '../../context/ApplicationContext';
@@ -21,12 +22,14 @@ const ServerFormScreen = ({route: {params = {}}}) => {
     );
   }
   return (
-    <ServerForm
-      title={title}
-      server={server}
-      savedPassword={savedPassword}
-      prefill={params.prefill}
-    />
+    <DeferredMount placeholder={<Screen title={title} />}>
+      <ServerForm
+        title={title}
+        server={server}
+        savedPassword={savedPassword}
+        prefill={params.prefill}
+      />
+    </DeferredMount>
   );
 };
 

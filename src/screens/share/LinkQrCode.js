@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -11,7 +12,9 @@ export const MAX_QR_SIZE = 480;
 const RESERVED_HEIGHT = 104;
 const QUIET_ZONE_RATIO = 0.1;
 
-const LinkQrCode = ({link, label}) => {
+const LinkQrCode = ({link: currentLink, label}) => {
+  // Encoding cannot be sliced, so it gets a task of its own.
+  const link = useDeferredValue(currentLink);
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
