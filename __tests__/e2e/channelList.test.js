@@ -3,13 +3,11 @@ import {
   launchBrowser,
   openPreview,
 } from '../../dev/browser/openPreview';
-import {LARGE_HOST} from '../../dev/fakeMumble';
-
-const DEEP_CHANNEL = {
-  label: 'Rally',
-  host: LARGE_HOST,
-  channelPath: ['Group 9', 'Group 95'],
-};
+import {
+  denyMicrophone,
+  joinDeepChannel,
+  prepareForRide,
+} from '../../dev/screenshots/scenes/channels';
 
 jest.setTimeout(180000);
 
@@ -29,14 +27,9 @@ afterAll(async () => {
   site?.close();
 });
 
-async function openPhone({microphone = 'granted'} = {}) {
+async function openPhone() {
   const phone = await openPreview(browser, site.url);
-  await phone.evaluate(({services: {permissions}, ride}, status) => {
-    permissions.setStatus('microphone', status);
-    permissions.setStatus('notifications', 'granted');
-    permissions.setStatus('backgroundAudio', 'granted');
-    return ride.permissions.refresh();
-  }, microphone);
+  await prepareForRide(phone);
   return phone;
 }
 
@@ -58,15 +51,16 @@ async function isInView(phone, text) {
 test("a long channel list opens at the rider's channel", async () => {
   const phone = await openPhone();
 
-  await phone.connect(DEEP_CHANNEL);
+  await joinDeepChannel(phone);
 
   expect(await isInView(phone, "You're here")).toBe(true);
 });
 
 test('a long channel list opens at its banner when the microphone is denied', async () => {
-  const phone = await openPhone({microphone: 'blocked'});
+  const phone = await openPhone();
+  await denyMicrophone(phone);
 
-  await phone.connect(DEEP_CHANNEL);
+  await joinDeepChannel(phone);
 
   expect(await isInView(phone, 'Allow')).toBe(true);
 });
@@ -75,7 +69,7 @@ test('the server switcher stays in view above a scrolled list', async () => {
   const phone = await openPhone();
   await phone.connect();
 
-  await phone.connect(DEEP_CHANNEL);
+  await joinDeepChannel(phone);
   await phone.waitForText('Group 951');
 
   expect(await isInView(phone, 'Server')).toBe(true);
@@ -83,7 +77,7 @@ test('the server switcher stays in view above a scrolled list', async () => {
 
 test('the channel list keeps its position behind another screen', async () => {
   const phone = await openPhone();
-  await phone.connect(DEEP_CHANNEL);
+  await joinDeepChannel(phone);
   await phone.waitForText('Group 951');
   await phone.navigate('About');
   await phone.waitForText('About');

@@ -1,7 +1,7 @@
 import {ALPINE_HOST, LARGE_HOST} from '../../fakeMumble';
 import {VAN} from './servers';
 
-const prepareForRide = preview =>
+export const prepareForRide = preview =>
   preview.evaluate(({services: {permissions, audioSession}, ride}) => {
     permissions.setStatus('notifications', 'granted');
     permissions.setStatus('backgroundAudio', 'granted');
@@ -14,7 +14,7 @@ export async function joinSundayRide(preview) {
   return preview.connect({channelPath: ['Sunday ride']});
 }
 
-const joinDeepChannel = preview =>
+export const joinDeepChannel = preview =>
   preview.connect({
     label: 'Rally',
     host: LARGE_HOST,

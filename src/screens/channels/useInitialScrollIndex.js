@@ -7,6 +7,7 @@ import {findPermissionToRequest} from './RideSetupBanner';
 /** The height of the bars, the welcome card and the first two rows of the rider's channel. */
 const RESERVED_HEIGHT = 500;
 
+/** Reads the height once: a subscription would put the list's layout into the task that commits a rotation. */
 function getLastVisibleIndex() {
   const {height} = Dimensions.get('window');
   return Math.max(0, Math.floor((height - RESERVED_HEIGHT) / sizes.button));
